@@ -1,0 +1,82 @@
+/** The Spotter's measurements: how large pills are, where rows lie, where an angle falls. */
+import type { Horizon, Point, Size, Stage } from '../../types/placement';
+import { clamp, RADIANS } from '../geometry';
+
+/** A pill at the default text size. With the gap, its target is 44 points high. */
+export const PILL: Size = { width: 120, height: 40 };
+export const PILL_GAP = 4;
+
+/** What the controls take at the default text size, with no banner or notch. */
+export const CONTROLS = { top: 52, bottom: 148 } as const;
+
+/** Left clear above a level horizon, so that the houses show. */
+const SHORE_HEIGHT = 32;
+/** When fewer rows than this fit above the shore, they move down over it. */
+const FEWEST_ROWS = 3;
+const STEEPEST_PITCH_DEG = 60;
+
+export interface StageOptions extends Size {
+  hfovDeg: number;
+  textScale: number;
+  /** The heights that the controls and any banner take. */
+  controls: { top: number; bottom: number };
+}
+
+export function buildStage({
+  width,
+  height,
+  hfovDeg,
+  textScale,
+  controls,
+}: StageOptions): Stage {
+  const pill = {
+    width: PILL.width * textScale,
+    height: PILL.height * textScale,
+  };
+  const pitch = pill.height + PILL_GAP;
+  const floor = Math.min(
+    Math.max(height / 2 - SHORE_HEIGHT, controls.top + FEWEST_ROWS * pitch),
+    height - controls.bottom - PILL_GAP,
+  );
+  // Half a point of slack keeps rounding from costing a row.
+  const length = Math.max(0, Math.floor((floor - controls.top + 0.5) / pitch));
+  const rowTops = Array.from(
+    { length },
+    (_, row) => floor - pill.height - row * pitch,
+  );
+  return { width, height, hfovDeg, pill, rowTops };
+}
+
+/** The angle that a pill and its gap cover. */
+export function pillSpanDeg({ pill, width, hfovDeg }: Stage): number {
+  return ((pill.width + PILL_GAP) / width) * hfovDeg;
+}
+
+export function screenX({ width, hfovDeg }: Stage, offDeg: number): number {
+  return width / 2 + (offDeg / hfovDeg) * width;
+}
+
+export function findHorizon(
+  { width, hfovDeg }: Stage,
+  pitchDeg: number,
+  rollDeg: number,
+): Horizon {
+  const focalLength = width / 2 / Math.tan((hfovDeg / 2) * RADIANS);
+  const pitch = clamp(pitchDeg, -STEEPEST_PITCH_DEG, STEEPEST_PITCH_DEG);
+  return { drop: focalLength * Math.tan(pitch * RADIANS), rollDeg };
+}
+
+/** Where a direction meets the horizon, which tilts against the phone's roll. */
+export function spotOnHorizon(
+  stage: Stage,
+  { drop, rollDeg }: Horizon,
+  offDeg: number,
+): Point {
+  const across = screenX(stage, offDeg) - stage.width / 2;
+  const sin = Math.sin(rollDeg * RADIANS);
+  const cos = Math.cos(rollDeg * RADIANS);
+  return {
+    x: stage.width / 2 + across * cos + drop * sin,
+    y: stage.height / 2 - across * sin + drop * cos,
+  };
+}
