@@ -1,0 +1,97 @@
+/** Reads a spreadsheet's export, finding its header row and its separator. */
+import { readFileSync, statSync } from 'node:fs';
+import { parse, type Options } from 'csv-parse/sync';
+
+const LARGEST_FILE_MB = 20;
+const SEPARATORS = [',', '\t', ';', '|'];
+const HEADER_WITHIN_LINES = 50;
+
+export interface Row {
+  line: number;
+  cells: string[];
+}
+
+function readText(file: string): string {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  if (!stats?.isFile()) {
+    throw new Error(`${file}: there is no such file.`);
+  }
+  if (stats.size > LARGEST_FILE_MB * 1e6) {
+    throw new Error(`${file} is over the limit of ${LARGEST_FILE_MB} MB.`);
+  }
+  const bytes = readFileSync(file);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Error(`${file} is not UTF-8 text. Save it again as "CSV UTF-8".`);
+  }
+}
+
+const tidy = (cell: string) =>
+  cell
+    .normalize('NFC')
+    .replace(/\u200B/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+function parseRows(text: string, options: Options): Row[] {
+  const rows: Row[] = [];
+  parse(text, {
+    ...options,
+    ltrim: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    on_record(record: string[], { lines }) {
+      const lineBreaks = record.join('').split('\n').length - 1;
+      rows.push({ line: lines - lineBreaks, cells: record.map(tidy) });
+      return null;
+    },
+  });
+  return rows.filter(({ cells }) => cells.some(Boolean));
+}
+
+/** The header is the first row with the most cells that `isHeading` knows. */
+export function readTable(file: string, isHeading: (cell: string) => boolean) {
+  const lines = readText(file).split(/\r\n?|\n/);
+
+  let best = { known: 1, index: -1, delimiter: ',' };
+  lines.slice(0, HEADER_WITHIN_LINES).forEach((line, index) => {
+    for (const delimiter of SEPARATORS) {
+      const known = line.split(delimiter).filter(isHeading).length;
+      if (known > best.known) {
+        best = { known, index, delimiter };
+      }
+    }
+  });
+
+  // A heading that wraps inside its quotes makes the header begin on an earlier line.
+  let start = best.index;
+  while (
+    start > 0 &&
+    lines.slice(0, start).join('').split('"').length % 2 === 0
+  ) {
+    start--;
+  }
+  const table = lines.fill('', 0, Math.max(start, 0)).join('\n');
+  let rows: Row[];
+  try {
+    rows = start < 0 ? [] : parseRows(table, { delimiter: best.delimiter });
+  } catch (error) {
+    throw new Error(`${file} is not valid CSV. ${(error as Error).message}`);
+  }
+
+  const header = rows.findLast(({ line }) => line <= best.index + 1);
+  if (!header) {
+    throw new Error(
+      lines.some(line => line.trim())
+        ? `${file} has no header row in its first ${HEADER_WITHIN_LINES} lines. docs/data.md lists the columns.`
+        : `${file} is empty.`,
+    );
+  }
+  const isHeader = ({ cells }: Row) =>
+    cells.every((cell, i) => cell === header.cells[i]);
+  return {
+    header,
+    rows: rows.filter(row => row.line > header.line && !isHeader(row)),
+  };
+}

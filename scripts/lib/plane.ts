@@ -1,0 +1,49 @@
+/** Flat geometry in meters, for the sample listings and the sketched lake. */
+import {
+  along,
+  compassDeg,
+  RADIANS,
+  type EastNorth,
+} from '../../src/services/geometry';
+
+export const gap = (a: EastNorth, b: EastNorth) =>
+  Math.sqrt((a.east - b.east) ** 2 + (a.north - b.north) ** 2);
+
+export const between = (
+  a: EastNorth,
+  b: EastNorth,
+  share: number,
+): EastNorth => ({
+  east: a.east + (b.east - a.east) * share,
+  north: a.north + (b.north - a.north) * share,
+});
+
+export function stepFrom(
+  from: EastNorth,
+  bearingDeg: number,
+  meters: number,
+): EastNorth {
+  const step = along(bearingDeg, meters);
+  return { east: from.east + step.east, north: from.north + step.north };
+}
+
+/** A point every `spacingM` along a line. */
+export function pointsAlong(
+  line: readonly EastNorth[],
+  spacingM: number,
+): EastNorth[] {
+  const points: EastNorth[] = [];
+  let ahead = 0;
+  line.forEach((to, index) => {
+    const from = line[index - 1] ?? to;
+    const length = gap(from, to);
+    for (; ahead < length; ahead += spacingM) {
+      points.push(between(from, to, ahead / length));
+    }
+    ahead -= length;
+  });
+  return points;
+}
+
+export const bearingOf = (from: EastNorth, to: EastNorth) =>
+  compassDeg(Math.atan2(to.east - from.east, to.north - from.north) / RADIANS);
