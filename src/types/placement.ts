@@ -21,6 +21,8 @@ export interface Stage extends Size {
   pill: Size;
   /** The top edge of each row of pills, lowest row first. */
   rowTops: number[];
+  /** The top of the band that holds the edge arrows, below every row. */
+  arrowsTop: number;
 }
 
 export interface Sighting<H> {
