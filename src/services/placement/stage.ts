@@ -7,10 +7,11 @@ export const PILL: Size = { width: 120, height: 40 };
 export const PILL_GAP = 4;
 
 /** What the controls take at the default text size, with no banner or notch. */
-export const CONTROLS = { top: 52, bottom: 148 } as const;
+export const CONTROLS = { top: 52, bottom: 150 } as const;
 
 /** Left clear above a level horizon, so that the houses show. */
 const SHORE_HEIGHT = 32;
+const ARROWS_HEIGHT = 40;
 /** When fewer rows than this fit above the shore, they move down over it. */
 const FEWEST_ROWS = 3;
 const STEEPEST_PITCH_DEG = 60;
@@ -34,9 +35,10 @@ export function buildStage({
     height: PILL.height * textScale,
   };
   const pitch = pill.height + PILL_GAP;
+  const arrowsHeight = ARROWS_HEIGHT * textScale;
   const floor = Math.min(
     Math.max(height / 2 - SHORE_HEIGHT, controls.top + FEWEST_ROWS * pitch),
-    height - controls.bottom - PILL_GAP,
+    height - controls.bottom - arrowsHeight,
   );
   // Half a point of slack keeps rounding from costing a row.
   const length = Math.max(0, Math.floor((floor - controls.top + 0.5) / pitch));
@@ -44,7 +46,12 @@ export function buildStage({
     { length },
     (_, row) => floor - pill.height - row * pitch,
   );
-  return { width, height, hfovDeg, pill, rowTops };
+  const arrowsTop = clamp(
+    height / 2 + SHORE_HEIGHT,
+    floor,
+    height - controls.bottom - arrowsHeight,
+  );
+  return { width, height, hfovDeg, pill, rowTops, arrowsTop };
 }
 
 /** The angle that a pill and its gap cover. */

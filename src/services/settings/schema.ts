@@ -1,0 +1,43 @@
+/** The stored settings. A missing or corrupt field takes its default and spares the others. */
+import { z } from 'zod';
+
+/** Raise it, and give the store a migration, whenever a field changes its meaning. */
+export const SETTINGS_VERSION = 1;
+
+const bedrooms = z.int().min(1);
+
+export const filtersSchema = z.object({
+  lakefrontOnly: z.boolean().catch(false),
+  /** Null is every agency, including any that a later catalog adds. */
+  agencyIds: z.array(z.string()).nullable().catch(null),
+  minBedrooms: bedrooms.catch(1),
+  /** Null is open at the top. */
+  maxBedrooms: bedrooms.nullable().catch(null),
+  updatedAt: z.iso.datetime().nullable().catch(null),
+});
+
+export const prefsSchema = z.object({
+  previewEnabled: z.boolean().catch(false),
+  mapStyle: z.enum(['standard', 'satellite']).catch('standard'),
+  onboardingDone: z.boolean().catch(false),
+});
+
+export const DEFAULT_SETTINGS = {
+  filters: filtersSchema.parse({}),
+  prefs: prefsSchema.parse({}),
+};
+
+const settingsSchema = z.object({
+  filters: filtersSchema.catch(DEFAULT_SETTINGS.filters),
+  prefs: prefsSchema.catch(DEFAULT_SETTINGS.prefs),
+  _persist: z.object({ version: z.int() }).catch({ version: SETTINGS_VERSION }),
+});
+
+/** Null when the text holds no settings at all. */
+export function parseSettings(text: string | null) {
+  try {
+    return settingsSchema.parse(JSON.parse(text ?? ''));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { AppState } from '.';
+import {
+  fitFilters,
+  limitsOf,
+  passesFilters,
+  type EmptyReason,
+} from '../services/filters';
+import { buildPins } from '../services/map/pins';
+import type { Property } from '../types/catalog';
+
+function known<T>(value: T | null | undefined, name: string): T {
+  if (!value) {
+    throw new Error(`${name} is not loaded.`);
+  }
+  return value;
+}
+
+function finder<T extends { id: string }>(records: readonly T[]) {
+  const byId = new Map(records.map(record => [record.id, record]));
+  return (id: string) => known(byId.get(id), id);
+}
+
+export const selectPrefs = (state: AppState) => state.settings.prefs;
+
+export const selectIsSheetOpen = ({ overlay }: AppState) =>
+  overlay.filtersOpen ||
+  overlay.listedIds !== null ||
+  overlay.detailId !== null;
+
+export const selectCatalog = (state: AppState) =>
+  known(state.launch.catalog, 'The catalog');
+
+export const selectIsSample = (state: AppState) =>
+  selectCatalog(state).dataVersion.sample;
+
+export const selectPropertyFinder = createSelector(
+  [selectCatalog],
+  ({ properties }) => finder(properties),
+);
+
+export const selectAgencyOf = createSelector(
+  [selectCatalog],
+  ({ agencies }) => {
+    const find = finder(agencies);
+    return ({ agencyId }: Property) => find(agencyId);
+  },
+);
+
+export const selectLimits = createSelector([selectCatalog], limitsOf);
+
+export const selectFilters = createSelector(
+  [(state: AppState) => state.settings.filters, selectLimits],
+  fitFilters,
+);
+
+export const selectMatches = createSelector(
+  [selectCatalog, selectFilters],
+  ({ properties }, filters) =>
+    properties.filter(property => passesFilters(property, filters)),
+);
+
+export const selectPins = createSelector(
+  [selectMatches, selectAgencyOf],
+  buildPins,
+);
+
+export function selectEmptyReason(state: AppState): EmptyReason | null {
+  if (selectMatches(state).length > 0) {
+    return null;
+  }
+  return selectFilters(state).agencyIds?.length === 0
+    ? 'noAgencies'
+    : 'noMatches';
+}
