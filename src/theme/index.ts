@@ -19,7 +19,6 @@ export const palette = {
   caution: '#FFD45E',
   fault: '#FF9C8F',
 
-  duskSky: '#0A1826',
   duskGlow: '#2F5F78',
   duskWater: '#12384A',
   mapBlank: '#7D868B',
@@ -30,7 +29,14 @@ export function wash(hex: string): string {
   return `${hex}29`;
 }
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20 } as const;
+export const space = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  sheet: 18,
+  xl: 20,
+} as const;
 
 export const corner = {
   control: 8,
@@ -42,8 +48,17 @@ export const corner = {
 
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
+/** Text that floats over the camera or the map grows only this much, to leave them in sight. */
+export const OVERLAY_TEXT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.7;
 export const lifted = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.3)' } as const;
+
+export const cardFrame = {
+  borderRadius: corner.card,
+  borderWidth: 1,
+  borderColor: palette.border,
+  backgroundColor: palette.card,
+} as const;
 
 // One family name for each weight, which is how both platforms find a bundled font.
 const face = (weight: string, fontSize: number, lineHeight: number) => ({
@@ -61,6 +76,7 @@ export const typeScale = {
   row: face('SemiBold', 15, 20),
   body: face('Medium', 14, 20),
   label: face('Bold', 14, 17),
+  pill: face('ExtraBold', 14, 16),
   hint: face('Medium', 12, 16),
   chip: face('Bold', 12, 15),
   section: {

@@ -1,0 +1,41 @@
+/** The whole app, on whatever devices its entry point hands in. */
+import { useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import FaultBoundary from './components/common/FaultBoundary';
+import { DevicesContext } from './hooks/useDevices';
+import Root from './navigation/Root';
+import { shareLocation } from './services/shareLocation';
+import { openStore } from './store';
+import { overlaysCleared } from './store/overlaySlice';
+import { palette } from './theme';
+import type { Devices } from './types/devices';
+
+export default function App({ devices }: { devices: Devices }) {
+  const [shared] = useState(() => ({
+    ...devices,
+    location: shareLocation(devices.location),
+  }));
+  const [store] = useState(() => openStore(devices));
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <DevicesContext value={shared}>
+          <Provider store={store}>
+            <FaultBoundary onRetry={() => store.dispatch(overlaysCleared())}>
+              <Root />
+            </FaultBoundary>
+          </Provider>
+        </DevicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: palette.page },
+});

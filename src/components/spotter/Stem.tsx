@@ -1,0 +1,74 @@
+/** The line from a pill to its house's spot on the horizon. */
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { corner, palette } from '../../theme';
+import type { ShownMarker } from '../../types/spotter';
+
+interface StemProps extends Pick<ShownMarker, 'place' | 'focused'> {
+  id: string;
+  pillHeight: number;
+}
+
+/** The line is drawn at this length and then scaled, which needs no layout. */
+const DRAWN_LENGTH = 100;
+const THICKNESS = 2;
+const FOOT = 8;
+
+function Stem({ id, place, focused, pillHeight }: StemProps) {
+  const line = useAnimatedStyle(() => {
+    const { x, top, spotX, spotY } = place.get();
+    const y = top + pillHeight / 2;
+    return {
+      transform: [
+        { translateX: (x + spotX) / 2 },
+        { translateY: (y + spotY) / 2 },
+        { rotate: `${Math.atan2(x - spotX, spotY - y).toFixed(4)}rad` },
+        { scaleY: Math.hypot(x - spotX, spotY - y) / DRAWN_LENGTH },
+      ],
+    };
+  });
+  const foot = useAnimatedStyle(() => {
+    const { spotX, spotY } = place.get();
+    return { transform: [{ translateX: spotX }, { translateY: spotY }] };
+  });
+
+  return (
+    <>
+      <Animated.View style={[styles.line, focused && styles.focused, line]} />
+      <Animated.View
+        testID={`spot-${id}`}
+        style={[styles.foot, focused && styles.focused, foot]}
+      />
+    </>
+  );
+}
+
+export default memo(Stem);
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    top: -DRAWN_LENGTH / 2,
+    left: -THICKNESS / 2,
+    width: THICKNESS,
+    height: DRAWN_LENGTH,
+    borderRightWidth: 0.5,
+    borderColor: palette.scrim,
+    backgroundColor: palette.text,
+    pointerEvents: 'none',
+  },
+  foot: {
+    position: 'absolute',
+    top: -FOOT / 2,
+    left: -FOOT / 2,
+    width: FOOT,
+    height: FOOT,
+    borderRadius: corner.round,
+    borderWidth: 1.5,
+    borderColor: palette.page,
+    backgroundColor: palette.text,
+    pointerEvents: 'none',
+  },
+  focused: { backgroundColor: palette.action },
+});

@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+import { useAppSelector } from '../store/hooks';
+import {
+  selectMatches,
+  selectPins,
+  selectPropertyFinder,
+} from '../store/selectors';
+import useOpenRentals from './useOpenRentals';
+
+/** The filtered rentals as pins. A tap chooses every rental on the pin's coordinate. */
+export default function usePins() {
+  const openRentals = useOpenRentals();
+  const matches = useAppSelector(selectMatches);
+  const findProperty = useAppSelector(selectPropertyFinder);
+
+  const onPinPress = useCallback(
+    (pinId: string) => {
+      const { lat, lon } = findProperty(pinId);
+      const units = matches.filter(
+        unit => unit.lat === lat && unit.lon === lon,
+      );
+      openRentals(...units);
+    },
+    [findProperty, matches, openRentals],
+  );
+
+  return { pins: useAppSelector(selectPins), onPinPress };
+}

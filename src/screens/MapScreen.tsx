@@ -1,0 +1,115 @@
+/** The Map tab. The map itself exists only while it shows, so it asks for nothing behind the Spotter. */
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Banner from '../components/common/Banner';
+import Chip from '../components/common/Chip';
+import { EMPTY_MESSAGES } from '../components/common/emptyMessages';
+import FiltersChip from '../components/common/FiltersChip';
+import SampleNote from '../components/common/SampleNote';
+import Legend from '../components/map/Legend';
+import StyleSwitch from '../components/map/StyleSwitch';
+import useDevices from '../hooks/useDevices';
+import useFilters from '../hooks/useFilters';
+import useImagery from '../hooks/useImagery';
+import useIsShowing from '../hooks/useIsShowing';
+import useLatestFix from '../hooks/useLatestFix';
+import useLayoutSize from '../hooks/useLayoutSize';
+import useMapCamera from '../hooks/useMapCamera';
+import usePermissions from '../hooks/usePermissions';
+import usePins from '../hooks/usePins';
+import usePrefs from '../hooks/usePrefs';
+import { useAppSelector } from '../store/hooks';
+import { selectCatalog } from '../store/selectors';
+import { space } from '../theme';
+
+/** Mapbox's logo and attribution button lie along the bottom, and must stay uncovered. */
+const ATTRIBUTION_HEIGHT = 48;
+
+export default function MapScreen() {
+  const { MapView } = useDevices();
+  const { agencies, dataVersion } = useAppSelector(selectCatalog);
+  const [{ mapStyle }, changePrefs] = usePrefs();
+  const canLocate = usePermissions().answers.location === 'granted';
+  const showing = useIsShowing();
+  const [size, onLayout] = useLayoutSize();
+  const userPlace = useLatestFix(showing);
+  const camera = useMapCamera(size, userPlace);
+  const imagery = useImagery(mapStyle, showing);
+  const pins = usePins();
+  const filters = useFilters();
+
+  return (
+    <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
+      {showing && camera.start && (
+        <MapView
+          ref={camera.map}
+          start={camera.start}
+          onMove={camera.onMove}
+          userPlace={userPlace}
+          {...imagery}
+          {...pins}
+        />
+      )}
+      <View style={[styles.controls, { marginTop: useSafeAreaInsets().top }]}>
+        <View style={[styles.row, styles.top]}>
+          <StyleSwitch
+            value={mapStyle}
+            onChange={style => changePrefs({ mapStyle: style })}
+          />
+          <FiltersChip
+            activeCount={filters.activeCount}
+            onPress={filters.open}
+          />
+        </View>
+        {filters.emptyReason && (
+          <Banner
+            {...EMPTY_MESSAGES[filters.emptyReason]}
+            action={{ label: 'Reset', onPress: filters.reset }}
+          />
+        )}
+        {dataVersion.sample && <SampleNote />}
+        <View style={[styles.row, styles.bottom]}>
+          <Legend agencies={agencies} />
+          <View style={styles.buttons}>
+            <Chip
+              label="Show the whole lake"
+              icon="waves"
+              text={null}
+              onPress={camera.showLake}
+            />
+            {canLocate && (
+              <Chip
+                label="Locate me"
+                icon="crosshairs-gps"
+                text={null}
+                active={camera.locating}
+                onPress={camera.locate}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: {
+    flex: 1,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: ATTRIBUTION_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  top: { flexWrap: 'wrap' },
+  bottom: { marginTop: 'auto', alignItems: 'flex-end' },
+  buttons: { gap: space.sm },
+});
