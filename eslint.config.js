@@ -32,12 +32,16 @@ const forbid = (...patterns) => ({
 module.exports = [
   { ignores: ['android', 'ios', 'coverage', 'test-results'] },
   ...fixupConfigRules(reactNative),
-  { rules: forbid(nativeLibraries, realDevices) },
+  {
+    rules: {
+      ...forbid(nativeLibraries, realDevices),
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      'react/react-in-jsx-scope': 'off',
     },
   },
   {

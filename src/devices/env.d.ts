@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const MAPBOX_PUBLIC_TOKEN: string | undefined;
+}
