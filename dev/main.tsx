@@ -1,0 +1,60 @@
+/** The browser's entry point: the real app, on the tests' fakes, aboard a simulated boat. */
+import { createRoot } from 'react-dom/client';
+import catalogText from '../assets/catalog/catalog.json?raw';
+import App from '../src/App';
+import { parseCatalog } from '../src/services/catalog/parseCatalog';
+import type { Devices } from '../src/types/devices';
+import { fakePhone } from '../test/fakes/phone';
+import { buildScenery } from './camera/scenery';
+import ShoreView from './camera/ShoreView';
+import './fonts.css';
+import { setConditions } from './helm/conditions';
+import Helm from './helm/Helm';
+import { sketchMap } from './map/sketchMap';
+import { sketchWater } from './sim/lake';
+import { castOff, currentPose } from './voyage';
+import './workbench.css';
+
+const { properties } = parseCatalog(catalogText);
+const water = sketchWater(properties);
+const phone = fakePhone(
+  catalogText,
+  <ShoreView scenery={buildScenery(properties, water)} getPose={currentPose} />,
+);
+
+const devices: Devices = {
+  ...phone.devices,
+  MapView: sketchMap(water, phone.map),
+  permissions: {
+    ...phone.permissions,
+    request: () =>
+      phone.permissions
+        .request()
+        .finally(() => setConditions({ prompted: true })),
+  },
+  links: {
+    async open(url) {
+      window.open(url, '_blank', 'noopener');
+    },
+  },
+  storage: {
+    getItem: async key => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async key => localStorage.removeItem(key),
+  },
+};
+
+addEventListener(
+  'keydown',
+  ({ key }) => key === 'Escape' && phone.backButton.press(),
+);
+castOff(phone);
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <>
+    <main className="phone">
+      <App devices={devices} />
+    </main>
+    <Helm />
+  </>,
+);
