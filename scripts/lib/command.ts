@@ -9,3 +9,17 @@ export async function runCommand(
     process.exitCode = 1;
   }
 }
+
+/** Runs a check that returns its problems, and fails when there are any. */
+export function runCheck(
+  findProblems: () => string[] | Promise<string[]>,
+  allClear: string,
+) {
+  return runCommand(async () => {
+    const problems = await findProblems();
+    if (problems.length > 0) {
+      throw new Error(problems.join('\n'));
+    }
+    console.log(allClear);
+  });
+}
