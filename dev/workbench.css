@@ -95,6 +95,9 @@ body {
 }
 
 @media (max-width: 800px) {
+  #root {
+    gap: 0;
+  }
   .phone {
     width: 100vw;
     height: 100dvh;
@@ -103,15 +106,16 @@ body {
   }
   .helm {
     position: fixed;
+    top: 14px;
     right: 28px;
     max-width: calc(100vw - 36px);
   }
   .helm-toggle {
     display: block;
     position: fixed;
-    top: 61%;
+    bottom: 4px;
     right: 0;
-    width: 24px;
+    width: 17px;
     height: 48px;
     padding: 0;
     border: 0;
@@ -136,6 +140,7 @@ div.sketch-map {
   position: absolute;
   inset: 0;
   z-index: 0;
+  color: #0b1b24;
 }
 .puck {
   width: 14px;

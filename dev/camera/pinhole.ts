@@ -7,6 +7,8 @@ import type { TruePose } from '../sim/boat';
 import type { Prop } from './scenery';
 
 const EYE_HEIGHT_M = 2;
+/** Owners keep their view: no tree this close in front of a house hides it. */
+const SIGHT_LINE_M = 55;
 const SEEN_FROM_M = 12;
 const SEEN_TO_M = 3200;
 
@@ -37,7 +39,17 @@ export function project(
       depthM < SEEN_TO_M &&
       Math.abs(x) < width * 0.55 + prop.widthM * scale
     ) {
-      seen.push({ prop, depthM, scale, x, waterY: EYE_HEIGHT_M * scale });
+      const order =
+        depthM -
+        (prop.kind === 'house' || prop.kind === 'dock' ? SIGHT_LINE_M : 0);
+      seen.push({
+        prop,
+        depthM,
+        order,
+        scale,
+        x,
+        waterY: EYE_HEIGHT_M * scale,
+      });
     }
   }
   const tilt = new DOMMatrix()
@@ -49,7 +61,7 @@ export function project(
     tilt,
     width,
     headingDeg: pose.headingDeg,
-    seen: seen.sort((a, b) => b.depthM - a.depthM),
+    seen: seen.sort((a, b) => b.order - a.order),
   };
 }
 

@@ -43,7 +43,10 @@ export function buildScenery(
     rentalId?: string,
   ) {
     const steepness = 0.12 + 0.035 * Math.sin(east / 310 + north / 230);
-    const groundM = kind === 'dock' ? 0 : 0.6 + inlandM * steepness;
+    const groundM =
+      kind === 'dock'
+        ? 0
+        : Math.max(0.5 + inlandM * 0.035, (inlandM - 30) * steepness);
     props.push({
       kind,
       east,

@@ -23,10 +23,10 @@ runCommand(() => {
   )) {
     const { width, height } = stage.pill;
     const { glideMs, left, right } = frame;
-    const markers = frame.markers.map(({ house, spot, x, top }) => ({
-      id: house.id,
-      x: spot.x,
-      box: [x - width / 2, top, width, height],
+    const markers = frame.markers.map(marker => ({
+      id: marker.house.id,
+      x: marker.spot.x,
+      box: [marker.left, marker.top, width, height],
     }));
     const folded = frame.markers.flatMap(marker => marker.folded).length;
     console.log(JSON.stringify({ t, glideMs, markers, folded, left, right }));

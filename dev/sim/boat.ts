@@ -28,7 +28,7 @@ export interface TruePose extends LatLon {
 
 export class Boat {
   /** Where the passenger aims the phone: clockwise from the bow, and up from level. */
-  aim = { turnDeg: 55, tiltDeg: 0 };
+  aim = { turnDeg: 62, tiltDeg: 0 };
   private seconds = 0;
   private speedMps: number | undefined;
 

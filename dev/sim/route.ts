@@ -9,7 +9,7 @@ import type { EastNorth } from '../../src/services/geometry';
 import { CRUISING_REACH } from './lake';
 
 /** How far from the center line toward the shore the boat keeps. */
-const LANE_SHARE = 0.35;
+const LANE_SHARE = 0.5;
 
 const keepRight = (reach: typeof CRUISING_REACH) =>
   reach.map((pool, index) => {

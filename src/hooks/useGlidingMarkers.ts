@@ -35,13 +35,25 @@ export default function useGlidingMarkers() {
   const [markers, setMarkers] = useState<ShownMarker[]>([]);
   const shown = useRef(markers);
   const horizon = useSharedValue({ drop: 0, rollDeg: 0 });
+  const focusSpot = useSharedValue({ x: 0, y: 0 });
+  const focused = useRef<Property>(null);
 
   function show(frame: Frame<Property>) {
     glide(horizon, { ...frame.horizon }, frame.glideMs);
+    const { focus } = frame;
+    if (focus) {
+      glide(
+        focusSpot,
+        { ...focus.spot },
+        focus.house === focused.current ? frame.glideMs : 0,
+      );
+    }
+    focused.current = focus && focus.house;
+
     const next = frame.markers.map(
-      ({ house, distanceM, folded, x, top, spot }) => {
+      ({ house, distanceM, folded, x, left, top, spot }) => {
         const old = shown.current.find(marker => marker.property === house);
-        const target = { x, top, spotX: spot.x, spotY: spot.y };
+        const target = { x, left, top, spotX: spot.x, spotY: spot.y };
         if (old) {
           glide(old.place, target, frame.glideMs);
         }
@@ -49,7 +61,7 @@ export default function useGlidingMarkers() {
           property: house,
           distance: distanceText(distanceM),
           more: folded.length,
-          focused: house === frame.focus?.house,
+          focused: house === focus?.house,
           place: old?.place ?? makeMutable(target),
         };
         return old && shallowEqual(old, marker) ? old : marker;
@@ -61,5 +73,5 @@ export default function useGlidingMarkers() {
     }
   }
 
-  return { markers, horizon, show };
+  return { markers, horizon, focusSpot, show };
 }

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { isSameCoordinate } from '../services/groupByCoordinate';
 import { useAppSelector } from '../store/hooks';
 import {
   selectMatches,
@@ -15,10 +16,8 @@ export default function usePins() {
 
   const onPinPress = useCallback(
     (pinId: string) => {
-      const { lat, lon } = findProperty(pinId);
-      const units = matches.filter(
-        unit => unit.lat === lat && unit.lon === lon,
-      );
+      const pin = findProperty(pinId);
+      const units = matches.filter(unit => isSameCoordinate(unit, pin));
       openRentals(...units);
     },
     [findProperty, matches, openRentals],

@@ -20,7 +20,7 @@ export default function useSpotter(
 ) {
   const { clock } = useDevices();
   const openRentals = useOpenRentals();
-  const { markers, horizon, show } = useGlidingMarkers();
+  const { show, ...gliding } = useGlidingMarkers();
   const [readout, setReadout] = useState(() => readFrame(null, false));
   const newest = useRef<Frame<Property>>(null);
   const warmedUp = useRef(false);
@@ -55,12 +55,5 @@ export default function useSpotter(
     [openRentals],
   );
 
-  return {
-    markers,
-    horizon,
-    readout,
-    choosePill,
-    openRentals,
-    onCompassReading,
-  };
+  return { ...gliding, readout, choosePill, openRentals, onCompassReading };
 }

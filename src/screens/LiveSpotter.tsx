@@ -8,6 +8,7 @@ import SampleNote from '../components/common/SampleNote';
 import CenterCard from '../components/spotter/CenterCard';
 import DragSurface from '../components/spotter/DragSurface';
 import EdgeArrow from '../components/spotter/EdgeArrow';
+import FocusRing from '../components/spotter/FocusRing';
 import HorizonLayer from '../components/spotter/HorizonLayer';
 import MarkerField from '../components/spotter/MarkerField';
 import { BANNERS, PANELS, type Remedy } from '../components/spotter/notices';
@@ -101,6 +102,7 @@ export default function LiveSpotter({
       <HorizonLayer horizon={spotter.horizon} gradient={!camera.optics} />
       {labelling && (
         <>
+          {focus && <FocusRing spot={spotter.focusSpot} />}
           <MarkerField
             markers={spotter.markers}
             pill={stage.pill}

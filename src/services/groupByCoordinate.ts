@@ -4,10 +4,14 @@ import type { LatLon } from '../types/geo';
 export function groupByCoordinate<T extends LatLon>(
   places: readonly T[],
 ): [T, ...T[]][] {
-  const groups = new Map<string, [T, ...T[]]>();
+  const groups = new Map<number, [T, ...T[]]>();
   for (const place of places) {
-    const key = `${place.lat},${place.lon}`;
-    const group = groups.get(key);
+    // A number is a far cheaper key than text. On the rare clash, the next one is tried.
+    let key = Math.round((place.lat + place.lon * Math.PI) * 1e6);
+    let group = groups.get(key);
+    while (group && !isSameCoordinate(group[0], place)) {
+      group = groups.get(++key);
+    }
     if (group) {
       group.push(place);
     } else {
@@ -15,4 +19,8 @@ export function groupByCoordinate<T extends LatLon>(
     }
   }
   return [...groups.values()];
+}
+
+export function isSameCoordinate(a: LatLon, b: LatLon): boolean {
+  return a.lat === b.lat && a.lon === b.lon;
 }

@@ -33,8 +33,9 @@ export interface Sighting<H> {
 }
 
 export interface Marker<H> extends Sighting<H> {
-  /** The pill's center line. */
+  /** Where the stem leaves the pill: its middle, except near an edge. */
   x: number;
+  left: number;
   top: number;
   /** The rentals that its "+N" stands for. */
   folded: H[];

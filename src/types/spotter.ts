@@ -9,7 +9,7 @@ export interface ShownMarker {
   more: number;
   /** It is the one on the center card. */
   focused: boolean;
-  place: SharedValue<{ x: number; top: number; spotX: number; spotY: number }>;
+  place: SharedValue<Record<'x' | 'left' | 'top' | 'spotX' | 'spotY', number>>;
 }
 
 /** Called as a finger lands on a pill or its "+N". It returns what lifting the finger does. */

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   // Between the controls at the top and at the bottom of every screen.
   lane: {
     position: 'absolute',
-    top: '30%',
+    top: '20%',
     left: space.md,
     right: space.md,
     alignItems: 'center',

@@ -1,7 +1,11 @@
 /** A rental's label. It moves on the UI thread, and renders only when its words change. */
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { PILL_GAP } from '../../services/placement/stage';
 import { bedroomsText, countText, spokenRental } from '../../services/wording';
 import { corner, palette, space, TOUCH_TARGET } from '../../theme';
@@ -20,6 +24,7 @@ interface PillProps extends ShownMarker, Size {
 /** The "+N" tab's share of the pill's width. Its target is wider. */
 const TAB_SHARE = 0.26;
 const INSET = 6;
+const FADE_IN_MS = 120;
 
 function Pill({
   property,
@@ -33,13 +38,16 @@ function Pill({
   choose,
 }: PillProps) {
   const [pressed, setPressed] = useState(false);
+  const opacity = useSharedValue(0);
+  useEffect(
+    () => opacity.set(withTiming(1, { duration: FADE_IN_MS })),
+    [opacity],
+  );
   const position = useAnimatedStyle(() => {
-    const { x, top } = place.get();
+    const { left, top } = place.get();
     return {
-      transform: [
-        { translateX: x - width / 2 },
-        { translateY: top - PILL_GAP / 2 },
-      ],
+      opacity: opacity.get(),
+      transform: [{ translateX: left }, { translateY: top - PILL_GAP / 2 }],
     };
   });
   const tab = { width: more > 0 ? width * TAB_SHARE : 0 };

@@ -21,6 +21,13 @@ export class FocusPicker<H> {
     let bestMiss = Infinity;
     for (const seen of inView) {
       const holds = seen.site === this.held;
+      const isOutdone =
+        best &&
+        seen.distanceM >= best.distanceM &&
+        Math.abs(seen.offDeg) >= Math.abs(best.offDeg);
+      if (isOutdone && !holds) {
+        continue;
+      }
       const seenMiss = miss(seen) - (holds ? LEAD_DEG : 0);
       if (holds) {
         holder = seen;

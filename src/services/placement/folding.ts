@@ -7,21 +7,21 @@ import { pillSpanDeg } from './stage';
 /** A pill more than this many widths away would not be taken for a site's own. */
 const ALONE_SPANS = 1.5;
 
-export interface Pill<H> {
-  seen: Seen<H>;
+export interface Pill<H> extends Seen<H> {
   row: number;
   folded: H[];
 }
 
-const apartDeg = <H>(pill: Pill<H>, seen: Seen<H>) =>
-  Math.abs(pill.seen.offDeg - seen.offDeg);
-
-/** The highest pill over the site's spot or, with none over it, the closest. */
-function hostFor<H>(pills: readonly Pill<H>[], seen: Seen<H>, spanDeg: number) {
+/** The highest pill over a direction or, with none over it, the closest. */
+function hostFor<H>(
+  pills: readonly Pill<H>[],
+  offDeg: number,
+  spanDeg: number,
+) {
   let host: Pill<H> | undefined;
   let best = Infinity;
   for (const pill of pills) {
-    const apart = apartDeg(pill, seen);
+    const apart = Math.abs(pill.offDeg - offDeg);
     const rank = apart < spanDeg / 2 ? -pill.row : apart;
     if (rank < best) {
       best = rank;
@@ -31,27 +31,35 @@ function hostFor<H>(pills: readonly Pill<H>[], seen: Seen<H>, spanDeg: number) {
   return host;
 }
 
+function toPill<H>({ site, distanceM, offDeg }: Seen<H>, row: number): Pill<H> {
+  return { site, distanceM, offDeg, row, folded: site.units.slice(1) };
+}
+
 /** `inView` comes nearest first. */
 export function foldIntoPills<H>(
   inView: readonly Seen<H>[],
   stage: Stage,
 ): Pill<H>[] {
   const spanDeg = pillSpanDeg(stage);
-  const topRow = stage.rowTops.length - 1;
+  const rows = stage.rowTops.length;
   const pills: Pill<H>[] = [];
-  const show = (seen: Seen<H>, row: number | null) => {
-    const fits = row !== null && row >= 0 && pills.length < MAX_MARKERS;
-    if (fits) {
-      pills.push({ seen, row, folded: seen.site.units.slice(1) });
+  const crowdedOut: Seen<H>[] = [];
+  for (const seen of inView) {
+    if (seen.site.row !== null && pills.length < MAX_MARKERS) {
+      pills.push(toPill(seen, seen.site.row));
+    } else {
+      crowdedOut.push(seen);
     }
-    return fits;
-  };
+  }
 
-  for (const seen of inView.filter(each => !show(each, each.site.row))) {
-    const host = hostFor(pills, seen, spanDeg);
-    // A site crowded out only by pills beyond the edge borrows the top row.
-    const isAlone = !host || apartDeg(host, seen) > spanDeg * ALONE_SPANS;
-    if (!(isAlone && show(seen, topRow))) {
+  for (const seen of crowdedOut) {
+    const host = hostFor(pills, seen.offDeg, spanDeg);
+    const isAlone =
+      !host || Math.abs(host.offDeg - seen.offDeg) > spanDeg * ALONE_SPANS;
+    if (isAlone && rows > 0 && pills.length < MAX_MARKERS) {
+      // Only pills beyond the edge crowd it out, so it borrows the top row.
+      pills.push(toPill(seen, rows - 1));
+    } else {
       for (const unit of seen.site.units) {
         host?.folded.push(unit);
       }
@@ -67,7 +75,8 @@ export function anyPillsTouch<H>(
   const spanDeg = pillSpanDeg(stage);
   return pills.some(a =>
     pills.some(
-      b => a !== b && a.row === b.row && apartDeg(a, b.seen) < spanDeg,
+      b =>
+        a !== b && a.row === b.row && Math.abs(a.offDeg - b.offDeg) < spanDeg,
     ),
   );
 }

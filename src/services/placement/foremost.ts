@@ -4,48 +4,45 @@ import type { Site } from './neighborhood';
 /** In any view, this many of the nearest sites come before all others. */
 export const FOREMOST = 3;
 
-/** The turns from one site to the next nearer ones on one side, up to `limitDeg`. */
-function turnsToNearer(
-  circle: readonly Site[],
-  from: Site,
-  index: number,
-  side: number,
-  limitDeg: number,
-) {
-  const turns: number[] = [];
-  for (let step = 1; step < circle.length && turns.length < FOREMOST; step++) {
-    const other =
-      circle[(index + side * step + circle.length) % circle.length] ?? from;
-    const apart = side * (other.bearingDeg - from.bearingDeg);
-    const turn = apart < 0 ? apart + 360 : apart;
-    if (turn >= limitDeg) {
-      break;
-    }
-    if (other.distanceM < from.distanceM) {
-      turns.push(turn);
+function insertionIndex(sorted: readonly number[], value: number): number {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((sorted[middle] ?? value) < value) {
+      low = middle + 1;
+    } else {
+      high = middle;
     }
   }
-  return turns;
+  return low;
 }
 
-/** The sites that are among the nearest few in some view `viewDeg` wide. */
+/** Reads past either end of a sorted circle of bearings, adding whole turns. */
+function unrolled(circle: readonly number[], index: number): number {
+  const turns = Math.floor(index / circle.length);
+  return (circle[index - turns * circle.length] ?? 0) + 360 * turns;
+}
+
+/** The sites that are among the nearest few in some view `viewDeg` wide. They come nearest first. */
 export function findForemost(
   sites: readonly Site[],
   viewDeg: number,
 ): Set<Site> {
-  const circle = [...sites].sort((a, b) => a.bearingDeg - b.bearingDeg);
-  return new Set(
-    circle.filter((site, index) => {
-      const left = turnsToNearer(circle, site, index, -1, viewDeg);
-      const right = turnsToNearer(circle, site, index, 1, viewDeg);
-      for (let onLeft = 0; onLeft < FOREMOST; onLeft++) {
-        const opening =
-          (left[onLeft] ?? viewDeg) + (right[FOREMOST - 1 - onLeft] ?? viewDeg);
-        if (opening >= viewDeg) {
-          return true;
-        }
-      }
-      return false;
-    }),
-  );
+  const foremost = new Set<Site>();
+  const nearer: number[] = [];
+  for (const site of sites) {
+    const index = insertionIndex(nearer, site.bearingDeg);
+    let hasView = nearer.length < FOREMOST;
+    for (let right = index; right < index + FOREMOST && !hasView; right++) {
+      hasView =
+        unrolled(nearer, right) - unrolled(nearer, right - FOREMOST) >= viewDeg;
+    }
+    // Any view of a site without one is already full, so that site can be left out.
+    if (hasView) {
+      foremost.add(site);
+      nearer.splice(index, 0, site.bearingDeg);
+    }
+  }
+  return foremost;
 }

@@ -3,6 +3,8 @@ import { RANGE_M } from '../../constants/spotter';
 import { along, RADIANS, type EastNorth } from '../geometry';
 import type { Site } from './neighborhood';
 
+const RANGE_SQUARED = RANGE_M ** 2;
+
 export interface Seen<H> {
   site: Site<H>;
   distanceM: number;
@@ -26,7 +28,7 @@ export function lookOut<H>(
     // A house exactly underfoot has a bearing of zero.
     const north = site.north - boat.north || Number.EPSILON;
     const squared = east * east + north * north;
-    if (squared > RANGE_M * RANGE_M) {
+    if (squared > RANGE_SQUARED) {
       continue;
     }
     const ahead = east * facing.east + north * facing.north;

@@ -31,9 +31,7 @@ export class Neighborhood<H extends House> {
   private origin: LatLon | null = null;
 
   constructor(houses: readonly H[]) {
-    // Sorted, so that no tie is ever settled by the catalog's order.
-    const byId = [...houses].sort((a, b) => (a.id < b.id ? -1 : 1));
-    this.sites = groupByCoordinate(byId).map(units => ({
+    this.sites = groupByCoordinate(houses).map(units => ({
       units,
       east: NaN,
       north: NaN,

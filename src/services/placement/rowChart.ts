@@ -1,6 +1,9 @@
 /** Which rows are taken at each bearing, all the way around the boat. */
-import { signedDeg } from '../geometry';
+/* eslint-disable no-bitwise -- A set of rows is a bit mask, lowest row first. */
 import type { Site } from './neighborhood';
+
+type RowSet = number;
+export const ANY_ROW: RowSet = -1;
 
 /** What a pill asks of its neighbors. */
 export interface Demand {
@@ -15,11 +18,29 @@ interface Seat {
   row: number;
 }
 
+export const hasRow = (rows: RowSet, row: number) =>
+  row >= 0 && (rows & (1 << row)) !== 0;
+
+export function closestRow(rows: RowSet, wanted: number): number | null {
+  for (let away = 0; rows !== 0; away++) {
+    if (hasRow(rows, wanted - away)) {
+      return wanted - away;
+    }
+    if (hasRow(rows, wanted + away)) {
+      return wanted + away;
+    }
+  }
+  return null;
+}
+
 export class RowChart {
   /** Each sector lists the seats in it and in the two beside it. */
   private readonly sectors: Seat[][];
 
-  constructor(widestSpanDeg: number) {
+  constructor(
+    private readonly rowCount: number,
+    widestSpanDeg: number,
+  ) {
     const length = Math.max(1, Math.floor(360 / widestSpanDeg));
     this.sectors = Array.from({ length }, () => []);
   }
@@ -33,22 +54,29 @@ export class RowChart {
     }
   }
 
-  isOpen(site: Site, row: number, { spanDeg, orderRatio }: Demand): boolean {
-    for (const { site: other, row: otherRow } of this.sector(site, 0)) {
-      const clashes =
-        otherRow === row ||
-        (otherRow > row
-          ? other.distanceM * orderRatio < site.distanceM
-          : site.distanceM * orderRatio < other.distanceM);
-      if (
-        clashes &&
-        other !== site &&
-        Math.abs(signedDeg(other.bearingDeg - site.bearingDeg)) < spanDeg
-      ) {
-        return false;
+  openRows(
+    site: Site,
+    { spanDeg, orderRatio }: Demand,
+    among = ANY_ROW,
+  ): RowSet {
+    let open = among & ((1 << this.rowCount) - 1);
+    for (const { site: other, row } of this.sector(site, 0)) {
+      const apart = Math.abs(other.bearingDeg - site.bearingDeg);
+      if (other === site || Math.min(apart, 360 - apart) >= spanDeg) {
+        continue;
+      }
+      const below =
+        other.distanceM * orderRatio < site.distanceM ? 0 : (1 << row) - 1;
+      const above =
+        site.distanceM * orderRatio < other.distanceM
+          ? 0
+          : ANY_ROW << (row + 1);
+      open &= below | above;
+      if (open === 0) {
+        break;
       }
     }
-    return true;
+    return open;
   }
 
   private sector({ bearingDeg }: Site, side: number): Seat[] {

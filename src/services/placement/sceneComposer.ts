@@ -10,6 +10,7 @@ import type {
 import type { EastNorth } from '../geometry';
 import { FocusPicker } from './focusPicker';
 import { anyPillsTouch, foldIntoPills, type Pill } from './folding';
+import { keepOnScreen } from './keepOnScreen';
 import { lookOut, type Seen } from './lookout';
 import { Neighborhood, type Site } from './neighborhood';
 import { stackSites } from './stacking';
@@ -76,25 +77,29 @@ export class SceneComposer<H extends House> {
     );
     this.pills = this.arrange(inView, { sites, boat, stage, at: now });
 
-    const sight = ({ site, distanceM, offDeg }: Seen<H>) => ({
-      house: site.units[0],
-      distanceM,
-      spot: spotOnHorizon(stage, horizon, offDeg),
-    });
-    const markers = this.pills.map(({ seen, row, folded }): Marker<H> => {
-      const { house, distanceM, spot } = sight(seen);
-      const x = screenX(stage, seen.offDeg);
-      return {
-        house,
-        distanceM,
-        spot,
-        x,
-        top: stage.rowTops[row] ?? 0,
-        folded,
-      };
-    });
-    const focus = this.focusPicker.pick(inView, now);
-    return { markers, left, right, focus: focus ? sight(focus) : null };
+    const markers = this.pills.map(
+      ({ site, distanceM, offDeg, row, folded }): Marker<H> => {
+        const x = screenX(stage, offDeg);
+        return {
+          house: site.units[0],
+          distanceM,
+          spot: spotOnHorizon(stage, horizon, x),
+          x,
+          left: x - stage.pill.width / 2,
+          top: stage.rowTops[row] ?? 0,
+          folded,
+        };
+      },
+    );
+    keepOnScreen(markers, stage);
+
+    const aimedAt = this.focusPicker.pick(inView, now) ?? null;
+    const focus = aimedAt && {
+      house: aimedAt.site.units[0],
+      distanceM: aimedAt.distanceM,
+      spot: spotOnHorizon(stage, horizon, screenX(stage, aimedAt.offDeg)),
+    };
+    return { markers, left, right, focus };
   }
 
   private arrange(inView: Seen<H>[], setting: Setting): Pill<H>[] {
@@ -105,12 +110,7 @@ export class SceneComposer<H extends House> {
         return pills;
       }
     }
-    stackSites(
-      sites,
-      boat,
-      stage,
-      new Set(this.pills.map(pill => pill.seen.site)),
-    );
+    stackSites(sites, boat, stage, new Set(this.pills.map(pill => pill.site)));
     this.stackedFor = setting;
     inView.sort((a, b) => a.distanceM - b.distanceM);
     return foldIntoPills(inView, stage);

@@ -7,7 +7,7 @@ import type { Stage } from '../../types/placement';
 import { RADIANS, type EastNorth } from '../geometry';
 import { findForemost, FOREMOST } from './foremost';
 import type { Site } from './neighborhood';
-import { RowChart, type Demand } from './rowChart';
+import { ANY_ROW, closestRow, hasRow, RowChart, type Demand } from './rowChart';
 import { pillSpanDeg } from './stage';
 
 /** A new pill asks for a little more room than it needs, so that it lasts. */
@@ -28,14 +28,6 @@ function homeRow({ distanceM }: Site, rows: number): number {
   );
 }
 
-/** For each row, all rows in order of closeness to it. */
-function rowsByCloseness({ rowTops }: Stage): number[][] {
-  const rows = [...rowTops.keys()];
-  return rows.map(from =>
-    [...rows].sort((a, b) => Math.abs(a - from) - Math.abs(b - from)),
-  );
-}
-
 /** Measures `sites`, sorts them nearest first and sets their rows. Those `showing` stay put if they can. */
 export function stackSites(
   sites: Site[],
@@ -48,23 +40,25 @@ export function stackSites(
   const toStay: Demand = { spanDeg, orderRatio: REORDER_RATIO };
   const inOrder: Demand = { spanDeg: spanDeg * CLEARANCE, orderRatio: 1 };
   const asTie: Demand = { ...inOrder, orderRatio: TIE_RATIO };
-  const before = new RowChart(inOrder.spanDeg);
-  const chart = new RowChart(inOrder.spanDeg);
-  const closest = rowsByCloseness(stage);
+  const before = new RowChart(rows, inOrder.spanDeg);
+  const chart = new RowChart(rows, inOrder.spanDeg);
 
-  function findRow(site: Site, allowed?: (row: number) => boolean) {
-    const choices = closest[site.row ?? homeRow(site, rows)] ?? [];
-    const meeting = (demand: Demand) =>
-      choices.find(
-        row => chart.isOpen(site, row, demand) && (allowed?.(row) ?? true),
-      );
-    const tied = meeting(asTie);
-    return tied === undefined ? null : (meeting(inOrder) ?? tied);
+  function findRow(site: Site, among = ANY_ROW) {
+    const tied = chart.openRows(site, asTie, among);
+    return tied === 0
+      ? null
+      : closestRow(
+          chart.openRows(site, inOrder, tied) || tied,
+          site.row ?? homeRow(site, rows),
+        );
   }
 
   function seat(queue: Site[], otherwise: (site: Site) => number | null) {
     for (const site of queue) {
-      if (site.row === null || !chart.isOpen(site, site.row, toStay)) {
+      if (
+        site.row === null ||
+        !hasRow(chart.openRows(site, toStay), site.row)
+      ) {
         site.row = otherwise(site);
       }
       chart.take(site);
@@ -90,9 +84,8 @@ export function stackSites(
 
   // The foremost take a showing pill's row only when no other is free.
   seat(
-    sites.filter(site => foremost.has(site)),
-    site =>
-      findRow(site, row => before.isOpen(site, row, toStay)) ?? findRow(site),
+    [...foremost],
+    site => findRow(site, before.openRows(site, toStay)) ?? findRow(site),
   );
   // A lesser pill that loses its row folds away, and starts no chain of moves.
   seat(settled, () => null);

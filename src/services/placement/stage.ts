@@ -1,4 +1,5 @@
 /** The Spotter's measurements: how large pills are, where rows lie, where an angle falls. */
+import { MAX_MARKERS } from '../../constants/spotter';
 import type { Horizon, Point, Size, Stage } from '../../types/placement';
 import { clamp, RADIANS } from '../geometry';
 
@@ -41,7 +42,11 @@ export function buildStage({
     height - controls.bottom - arrowsHeight,
   );
   // Half a point of slack keeps rounding from costing a row.
-  const length = Math.max(0, Math.floor((floor - controls.top + 0.5) / pitch));
+  const length = clamp(
+    Math.floor((floor - controls.top + 0.5) / pitch),
+    0,
+    MAX_MARKERS,
+  );
   const rowTops = Array.from(
     { length },
     (_, row) => floor - pill.height - row * pitch,
@@ -73,13 +78,13 @@ export function findHorizon(
   return { drop: focalLength * Math.tan(pitch * RADIANS), rollDeg };
 }
 
-/** Where a direction meets the horizon, which tilts against the phone's roll. */
+/** Where a level phone's `x` falls on the horizon, which tilts against the phone's roll. */
 export function spotOnHorizon(
   stage: Stage,
   { drop, rollDeg }: Horizon,
-  offDeg: number,
+  x: number,
 ): Point {
-  const across = screenX(stage, offDeg) - stage.width / 2;
+  const across = x - stage.width / 2;
   const sin = Math.sin(rollDeg * RADIANS);
   const cos = Math.cos(rollDeg * RADIANS);
   return {
