@@ -2,8 +2,7 @@
 import { format, isValid, parse } from 'date-fns';
 import { webLinkHost } from '../../src/services/webLink';
 
-export type Reading =
-  { value: unknown } | { error: string } | { warning: string };
+type Reading = { value: unknown } | { error: string } | { warning: string };
 export type CellReader = (cell: string) => Reading;
 
 /** Drops letter case, spacing and punctuation. */

@@ -95,7 +95,7 @@ export function readRecords<T extends { id: string }>(
   );
 
   const lineOfId = new Map<string, number>();
-  return rows.map(({ line, cells }) => {
+  return rows.map(({ line, cells, swallowsRows }) => {
     const at = (field: keyof T) => ({
       line,
       column: found.get(field)?.heading,
@@ -103,6 +103,12 @@ export function readRecords<T extends { id: string }>(
     const typed = (field: keyof T) =>
       cells[found.get(field)?.index ?? -1] ?? '';
     const record: Partial<T> = {};
+    if (swallowsRows) {
+      report.error(
+        { line },
+        'a quote opens here and does not close until a later row',
+      );
+    }
     if (cells.slice(header.cells.length).some(Boolean)) {
       report.error(
         { line },

@@ -1,6 +1,6 @@
 /** Reads a spreadsheet's export, finding its header row and its separator. */
 import { readFileSync, statSync } from 'node:fs';
-import { parse, type Options } from 'csv-parse/sync';
+import { parse } from 'csv-parse/sync';
 
 const LARGEST_FILE_MB = 20;
 const SEPARATORS = [',', '\t', ';', '|'];
@@ -9,6 +9,8 @@ const HEADER_WITHIN_LINES = 50;
 export interface Row {
   line: number;
   cells: string[];
+  /** One quoted cell holds what look like whole rows. */
+  swallowsRows: boolean;
 }
 
 function readText(file: string): string {
@@ -27,23 +29,34 @@ function readText(file: string): string {
   }
 }
 
+const count = (text: string, mark: string) => text.split(mark).length - 1;
+
 const tidy = (cell: string) =>
   cell
     .normalize('NFC')
     .replace(/\u200B/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
-function parseRows(text: string, options: Options): Row[] {
+function parseRows(text: string, delimiter: string): Row[] {
   const rows: Row[] = [];
-  parse(text, {
-    ...options,
+  // The parser's own right trim would reject a title like: "Big" House.
+  parse(text.replace(/" +(?=[,;|\t]|$)/gm, '"'), {
+    delimiter,
     ltrim: true,
     relax_column_count: true,
     relax_quotes: true,
     on_record(record: string[], { lines }) {
-      const lineBreaks = record.join('').split('\n').length - 1;
-      rows.push({ line: lines - lineBreaks, cells: record.map(tidy) });
+      const lineBreaks = count(record.join(''), '\n');
+      rows.push({
+        line: lines - lineBreaks,
+        cells: record.map(tidy),
+        swallowsRows:
+          lineBreaks > 0 &&
+          record.some(
+            cell => count(cell, delimiter) === lineBreaks * (record.length - 1),
+          ),
+      });
       return null;
     },
   });
@@ -66,16 +79,13 @@ export function readTable(file: string, isHeading: (cell: string) => boolean) {
 
   // A heading that wraps inside its quotes makes the header begin on an earlier line.
   let start = best.index;
-  while (
-    start > 0 &&
-    lines.slice(0, start).join('').split('"').length % 2 === 0
-  ) {
-    start--;
+  if (/^[^",;|\t]*[^\s",;|]"/.test(lines[start] ?? '')) {
+    start = lines.slice(0, start).findLastIndex(line => line.includes('"'));
   }
   const table = lines.fill('', 0, Math.max(start, 0)).join('\n');
   let rows: Row[];
   try {
-    rows = start < 0 ? [] : parseRows(table, { delimiter: best.delimiter });
+    rows = start < 0 ? [] : parseRows(table, best.delimiter);
   } catch (error) {
     throw new Error(`${file} is not valid CSV. ${(error as Error).message}`);
   }
