@@ -1,5 +1,6 @@
 /** The browser's entry point: the real app, on the tests' fakes, aboard a simulated boat. */
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import catalogText from '../assets/catalog/catalog.json?raw';
 import App from '../src/App';
 import { parseCatalog } from '../src/services/catalog/parseCatalog';
@@ -48,6 +49,8 @@ addEventListener(
   'keydown',
   ({ key }) => key === 'Escape' && phone.backButton.press(),
 );
+// As on a phone, where it is the default, this takes hidden tabs out of reach.
+enableScreens();
 castOff(phone);
 
 createRoot(document.getElementById('root') as HTMLElement).render(

@@ -55,7 +55,8 @@ export function project(
   const tilt = new DOMMatrix()
     .translate(width / 2, height / 2)
     .rotate(-pose.rollDeg)
-    .translate(0, focal * Math.tan(pose.pitchDeg * RADIANS));
+    .translate(0, focal * Math.tan(pose.pitchDeg * RADIANS))
+    .scale(1 / Math.cos(pose.pitchDeg * RADIANS));
   return {
     focal,
     tilt,

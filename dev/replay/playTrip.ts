@@ -5,10 +5,7 @@ import { buildStage, CONTROLS } from '../../src/services/placement/stage';
 import type { Frame, House, Stage } from '../../src/types/placement';
 import type { Trip } from './trip';
 
-export type Drawing = Pick<
-  Frame<House>,
-  'markers' | 'left' | 'right' | 'glideMs'
->;
+type Drawing = Pick<Frame<House>, 'markers' | 'left' | 'right' | 'glideMs'>;
 
 export interface Placer extends Pick<
   PlacementEngine<House>,

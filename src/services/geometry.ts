@@ -12,7 +12,6 @@ export interface EastNorth {
 }
 
 export function clamp(value: number, low: number, high: number): number {
-  'worklet';
   return Math.min(high, Math.max(low, value));
 }
 

@@ -55,7 +55,7 @@ export interface FilesDevice {
   readBundled(name: string): Promise<string>;
 }
 
-export interface StorageDevice {
+interface StorageDevice {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

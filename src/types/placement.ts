@@ -25,7 +25,7 @@ export interface Stage extends Size {
   arrowsTop: number;
 }
 
-export interface Sighting<H> {
+interface Sighting<H> {
   house: H;
   distanceM: number;
   /** Where the house meets the horizon. */

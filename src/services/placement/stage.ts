@@ -68,14 +68,17 @@ export function screenX({ width, hfovDeg }: Stage, offDeg: number): number {
   return width / 2 + (offDeg / hfovDeg) * width;
 }
 
+function focalLength({ width, hfovDeg }: Stage): number {
+  return width / 2 / Math.tan((hfovDeg / 2) * RADIANS);
+}
+
 export function findHorizon(
-  { width, hfovDeg }: Stage,
+  stage: Stage,
   pitchDeg: number,
   rollDeg: number,
 ): Horizon {
-  const focalLength = width / 2 / Math.tan((hfovDeg / 2) * RADIANS);
   const pitch = clamp(pitchDeg, -STEEPEST_PITCH_DEG, STEEPEST_PITCH_DEG);
-  return { drop: focalLength * Math.tan(pitch * RADIANS), rollDeg };
+  return { drop: focalLength(stage) * Math.tan(pitch * RADIANS), rollDeg };
 }
 
 /** Where a level phone's `x` falls on the horizon, which tilts against the phone's roll. */
@@ -84,7 +87,9 @@ export function spotOnHorizon(
   { drop, rollDeg }: Horizon,
   x: number,
 ): Point {
-  const across = x - stage.width / 2;
+  // Away from the middle of the picture, a lens spreads directions apart.
+  const spread = Math.sqrt(1 + (drop / focalLength(stage)) ** 2);
+  const across = (x - stage.width / 2) * spread;
   const sin = Math.sin(rollDeg * RADIANS);
   const cos = Math.cos(rollDeg * RADIANS);
   return {
