@@ -4,7 +4,7 @@
  */
 import { useEffect, useState } from 'react';
 import type { MapViewProps } from '../../types/map';
-import { hasToken } from './startMapbox';
+import { MAPBOX_TOKEN } from './token';
 
 const STYLE_URLS = {
   standard: 'mapbox://styles/mapbox/standard',
@@ -18,10 +18,10 @@ export default function useImageryStyle({
   imagery,
   onImageryFailure,
 }: Pick<MapViewProps, 'imagery' | 'onImageryFailure'>) {
-  const wanted = imagery && hasToken ? STYLE_URLS[imagery] : undefined;
+  const wanted = imagery && MAPBOX_TOKEN ? STYLE_URLS[imagery] : undefined;
   const [cached, setCached] = useState<string>();
   const [troubled, setTroubled] = useState(false);
-  const failing = troubled || (imagery !== null && !hasToken);
+  const failing = troubled || (imagery !== null && !MAPBOX_TOKEN);
 
   useEffect(
     () => () => {
