@@ -6,7 +6,7 @@ import type { Catalog } from '../types/catalog';
 const SAMPLE_SOURCE: Message = {
   icon: 'flask-outline',
   title: 'Sample listings, not real rentals',
-  hint: 'Every listing and agency in this version is invented. A label may fall on a private home.',
+  hint: 'Every listing and agency in this version is invented, along a shoreline © OpenStreetMap contributors. A label may fall on a private home.',
 };
 
 const REAL_SOURCE: Message = {

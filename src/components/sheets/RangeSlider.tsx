@@ -48,7 +48,7 @@ export default function RangeSlider({
   }
 
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-4, 4],
     onBegin({ x }) {
       dragged.current = range.low < range.high ? endNear(x) : null;
@@ -65,7 +65,7 @@ export default function RangeSlider({
     },
   });
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onActivate: ({ x }) => move(endNear(x), valueAt(x)),
   });
 

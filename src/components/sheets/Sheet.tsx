@@ -8,7 +8,6 @@ import {
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useDevices from '../../hooks/useDevices';
 import { corner, palette, space } from '../../theme';
 import SheetHeader from './SheetHeader';
 
@@ -43,14 +42,12 @@ export function useSheetPadding() {
 }
 
 export default function Sheet({ title, onClosed, children }: SheetProps) {
-  const { backButton } = useDevices();
   const modal = useRef<BottomSheetModal>(null);
   const header = useCallback(() => <SheetHeader title={title} />, [title]);
 
   useEffect(() => {
     modal.current?.present();
-    return backButton.intercept(() => modal.current?.dismiss());
-  }, [backButton]);
+  }, []);
 
   return (
     <BottomSheetModal

@@ -1,5 +1,6 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
+import useBackButton from '../../hooks/useBackButton';
 import { corner, palette, space } from '../../theme';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
@@ -7,6 +8,7 @@ import Type from '../common/Type';
 
 export default function SheetHeader({ title }: { title: string }) {
   const { close } = useBottomSheet();
+  useBackButton(close);
   return (
     <View>
       <View style={styles.grip} />

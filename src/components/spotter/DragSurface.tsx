@@ -10,7 +10,7 @@ interface DragSurfaceProps {
 
 function DragSurface({ degPerPoint, onDrag }: DragSurfaceProps) {
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 0,
     onUpdate: ({ changeX }) => onDrag(changeX * degPerPoint),
   });

@@ -1,0 +1,71 @@
+/** The browser tests' fixture and steps. Any console error fails a test. */
+import { test as base, expect } from '@playwright/test';
+
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors = [];
+    page.on(
+      'console',
+      message => message.type() === 'error' && errors.push(message.text()),
+    );
+    page.on('pageerror', error => errors.push(error.message));
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export const press = (scope, name, role = 'button') =>
+  scope.getByRole(role, { name, exact: true }).click();
+
+export async function comeAboard(page) {
+  await page.goto('/');
+  await press(page, 'Allow camera & location');
+  await expect(page.getByTestId(/^pill-/).first()).toBeVisible();
+}
+
+export async function atHelm(page, steer) {
+  await press(page, 'Helm');
+  await steer(page.getByRole('complementary'));
+  await press(page, 'Helm');
+}
+
+export async function openMap(page) {
+  await press(page, 'Map', 'tab');
+  await page.waitForFunction(() => window.sketchedMap?.getLayer('pins'));
+}
+
+/** The pins and clusters that the map has drawn, once it is at rest. */
+export async function drawnOnMap(page) {
+  await page.waitForFunction(
+    () => window.sketchedMap.loaded() && !window.sketchedMap.isMoving(),
+  );
+  return page.evaluate(() =>
+    window.sketchedMap
+      .queryRenderedFeatures({ layers: ['pins'] })
+      .map(({ properties, geometry, layer }) => ({
+        ...properties,
+        ...window.sketchedMap.project(geometry.coordinates),
+        painted: layer.paint['circle-color'].toString(),
+      })),
+  );
+}
+
+export async function rentalsOnMap(page) {
+  const once = new Map(
+    (await drawnOnMap(page)).map(pin => [
+      pin.id ?? pin.cluster_id,
+      pin.point_count ?? 1,
+    ]),
+  );
+  return [...once.values()].reduce((sum, count) => sum + count, 0);
+}
+
+/** Pills never hold still, so this does not wait for one to. */
+export const pressMoving = target => target.click({ force: true });
+
+export async function drag(page, [fromX, fromY], [toX, toY]) {
+  await page.mouse.move(fromX, fromY);
+  await page.mouse.down();
+  await page.mouse.move(toX, toY, { steps: 12 });
+  await page.mouse.up();
+}
