@@ -6,7 +6,7 @@ import { followHand } from './helm/hand';
 import { Boat } from './sim/boat';
 import { SAMPLE_MS, Sensors } from './sim/sensors';
 
-const START_M = 640;
+const START_M = 1100;
 
 const boat = new Boat(START_M);
 const moveHand = followHand(boat);

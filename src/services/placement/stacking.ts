@@ -15,7 +15,7 @@ const CLEARANCE = 1.1;
 /** Distances this close count as equal when a stack has no other room. */
 const TIE_RATIO = 1.15;
 /** A showing pill gives up its row once it is this far out of order. */
-const REORDER_RATIO = 1.25;
+export const REORDER_RATIO = 1.25;
 /** The middle of the view, where people put what they are asking about. */
 const ATTENDED_SHARE = 0.8;
 
