@@ -20,7 +20,7 @@ test('replay prints a line for each of a second’s 15 refreshes', () => {
   expect(JSON.parse(lines[1])).toEqual({
     t: 68,
     glideMs: 68,
-    markers: [{ id: 'a', x: 195, box: [135, 278, 120, 40] }],
+    markers: [{ id: 'a', x: 195, box: [135, 276, 120, 40] }],
     folded: 1,
     left: 0,
     right: 1,

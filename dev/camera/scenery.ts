@@ -93,7 +93,7 @@ export function buildScenery(
   for (const rental of rentals) {
     const lot = toPlane(LAKE_CENTER, rental);
     if (inArea(lot)) {
-      build(lot, 15 + rental.bedrooms, rental.id);
+      build(lot, 13 + rental.bedrooms, rental.id);
     }
   }
   scatter(20, (point, inlandM) => {

@@ -11,7 +11,9 @@ export const PILL_GAP = 4;
 export const CONTROLS = { top: 52, bottom: 150 } as const;
 
 /** Left clear above a level horizon, so that the houses show. */
-const SHORE_HEIGHT = 32;
+const SHORE_HEIGHT = { least: 32, most: 80 };
+/** Room beyond this many rows goes to the shore first. */
+const AMPLE_ROWS = 6;
 const ARROWS_HEIGHT = 40;
 /** When fewer rows than this fit above the shore, they move down over it. */
 const FEWEST_ROWS = 3;
@@ -37,8 +39,13 @@ export function buildStage({
   };
   const pitch = pill.height + PILL_GAP;
   const arrowsHeight = ARROWS_HEIGHT * textScale;
+  const aboveShore = clamp(
+    controls.top + AMPLE_ROWS * pitch,
+    height / 2 - SHORE_HEIGHT.most,
+    height / 2 - SHORE_HEIGHT.least,
+  );
   const floor = Math.min(
-    Math.max(height / 2 - SHORE_HEIGHT, controls.top + FEWEST_ROWS * pitch),
+    Math.max(aboveShore, controls.top + FEWEST_ROWS * pitch),
     height - controls.bottom - arrowsHeight,
   );
   // Half a point of slack keeps rounding from costing a row.
@@ -52,7 +59,7 @@ export function buildStage({
     (_, row) => floor - pill.height - row * pitch,
   );
   const arrowsTop = clamp(
-    height / 2 + SHORE_HEIGHT,
+    height / 2 + SHORE_HEIGHT.least,
     floor,
     height - controls.bottom - arrowsHeight,
   );

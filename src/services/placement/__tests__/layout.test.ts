@@ -41,9 +41,9 @@ test('distance sets the height of pills that do not overlap', () => {
     rental('mid', 16, 900),
   ]);
   expect(frame.markers.map(({ house, top }) => [house.id, top])).toEqual([
-    ['near', 278],
-    ['mid', 234],
-    ['far', 190],
+    ['near', 276],
+    ['mid', 232],
+    ['far', 188],
   ]);
 });
 
