@@ -14,6 +14,8 @@ const HERMESC = inProject(
 );
 const TOOLING =
   /^(dev|test|scripts|data)\/|__tests__|node_modules\/(maplibre-gl|react-native-web|csv-parse)\//;
+/** The camera library needs its native half, and imports only its types. */
+const NATIVE_ONLY = 'react-native-nitro-image';
 
 function bundleProblems(platform: string): string[] {
   const bundle = join(scratchFolder(), 'main.js');
@@ -47,6 +49,7 @@ function bundleProblems(platform: string): string[] {
       .filter(source => TOOLING.test(source))
       .map(source => `The ${platform} bundle holds ${source}.`),
     ...Object.keys(dependencies)
+      .filter(name => name !== NATIVE_ONLY)
       .filter(
         name =>
           !sources.some(source => source.startsWith(`node_modules/${name}/`)),
