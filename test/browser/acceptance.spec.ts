@@ -6,6 +6,7 @@ import {
   comeAboard,
   drag,
   drawnOnMap,
+  lieStill,
   openMap,
   press,
   pressMoving,
@@ -22,11 +23,8 @@ const pillIds = page =>
     .evaluateAll(pills => pills.map(pill => pill.dataset.testid));
 
 async function openNearestPill(page) {
+  await lieStill(page);
   await comeAboard(page);
-  await atHelm(page, async helm => {
-    await helm.getByLabel('Place').selectOption('preview');
-    await helm.getByLabel('Waves').fill('0');
-  });
   await press(page, 'Preview', 'switch');
   await page.waitForTimeout(1000);
   const [id] = await pillIds(page);

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { atHelm, openMap, press, pressMoving, test } from './app';
+import { lieStill, openMap, press, pressMoving, test } from './app';
 
 const CONTROLS = ['button', 'switch', 'checkbox', 'radio', 'slider', 'tab']
   .map(role => `main [role=${role}]`)
@@ -57,16 +57,13 @@ for (const [width, height] of [
     page,
   }) => {
     await page.setViewportSize({ width, height });
+    await lieStill(page, { cameraBroken: true });
     await page.goto('/');
-    await atHelm(page, async helm => {
-      await helm.getByLabel('Place').selectOption('preview');
-      await helm.getByLabel('Waves').fill('0');
-      await helm.getByLabel('Camera fails').check();
-    });
     await audit(page);
     await press(page, 'Skip');
     await audit(page);
     await press(page, 'Allow camera & location');
+    await press(page, 'Preview', 'switch');
     await expect(page.getByTestId(/^pill-/).first()).toBeVisible();
     await audit(page);
     expect(await overlaps(page)).toBe(0);

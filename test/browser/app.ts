@@ -23,6 +23,17 @@ export async function comeAboard(page) {
   await expect(page.getByTestId(/^pill-/).first()).toBeVisible();
 }
 
+/** Call it first. The boat lies on glass, so every run sees the same pills. */
+export function lieStill(page, conditions = {}) {
+  const helm = JSON.stringify({
+    place: 'preview',
+    waves: 0,
+    compassAccuracyDeg: 5,
+    ...conditions,
+  });
+  return page.addInitScript(saved => localStorage.setItem('helm', saved), helm);
+}
+
 export async function atHelm(page, steer) {
   await press(page, 'Helm');
   await steer(page.getByRole('complementary'));

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { atHelm, comeAboard, drag, press, test } from './app';
+import { atHelm, comeAboard, drag, lieStill, press, test } from './app';
 
 /** From here on, time moves only when the test says, so a slow machine changes nothing. */
 async function comeAboardAndStopTime(page) {
@@ -64,9 +64,8 @@ test('with a biased compass, dragging in Align puts the stems back on their hous
 test('a pill that slides out from under the pointer still opens', async ({
   page,
 }) => {
+  await lieStill(page);
   await comeAboard(page);
-  await atHelm(page, helm => helm.getByLabel('Speed').fill('0'));
-  await page.waitForTimeout(3000);
   const { x, y, label } = await page
     .getByRole('button', { name: /bedroom/ })
     .evaluateAll(targets =>
