@@ -93,6 +93,14 @@ describe('locate me', () => {
     expect(isAtLake(viewpoint())).toBe(true);
   });
 
+  test('it does not go to where the user was on an earlier visit', async () => {
+    await locate(await openMap(), HOME);
+    await openTab('About');
+    await openTab('Map');
+    await tap('Locate me');
+    expect(isAtLake(viewpoint())).toBe(true);
+  });
+
   test('it says so when no fix comes', async () => {
     await openMap();
     await tap('Locate me');

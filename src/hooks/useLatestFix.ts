@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { PositionTracker } from '../services/placement/positionTracker';
 import type { Fix } from '../types/sensors';
 import useDevices from './useDevices';
@@ -16,5 +16,7 @@ export default function useLatestFix(wanted: boolean): Fix | null {
     },
     [tracker, clock],
   );
-  return useFixes(wanted, onFix) ? latest : null;
+  const running = useFixes(wanted, onFix);
+  useEffect(() => () => setLatest(null), [running]);
+  return running ? latest : null;
 }
