@@ -101,6 +101,15 @@ describe('locate me', () => {
     expect(isAtLake(viewpoint())).toBe(true);
   });
 
+  test('it stops waiting when the user leaves the Map', async () => {
+    const phone = await openMap();
+    await tap('Locate me');
+    await openTab('Spotter');
+    await locate(phone);
+    await wait(10_000, 1000);
+    expect(screen.queryByText('No GPS position yet')).toBeNull();
+  });
+
   test('it says so when no fix comes', async () => {
     await openMap();
     await tap('Locate me');

@@ -13,12 +13,15 @@ const FIX_PATIENCE_MS = 10_000;
 export default function useMapCamera(
   size: Size | null,
   userPlace: LatLon | null,
+  showing: boolean,
 ) {
   const { clock } = useDevices();
   const dispatch = useAppDispatch();
   const map = useRef<MapHandle>(null);
   const lastSeen = useRef<Viewpoint>(null);
   const [locating, setLocating] = useState(false);
+
+  useEffect(() => () => setLocating(false), [showing]);
 
   useEffect(() => {
     if (locating && userPlace) {

@@ -33,7 +33,7 @@ export default function MapScreen() {
   const showing = useIsShowing();
   const [size, onLayout] = useLayoutSize();
   const userPlace = useLatestFix(showing);
-  const camera = useMapCamera(size, userPlace);
+  const camera = useMapCamera(size, userPlace, showing);
   const imagery = useImagery(mapStyle, showing);
   const pins = usePins();
   const filters = useFilters();
