@@ -13,7 +13,7 @@ import { setConditions } from './helm/conditions';
 import Helm from './helm/Helm';
 import { sketchMap } from './map/sketchMap';
 import { sketchWater } from './sim/lake';
-import { castOff, currentPose } from './voyage';
+import { startSimulation, currentPose } from './simulation';
 import './workbench.css';
 
 const { properties } = parseCatalog(catalogText);
@@ -51,7 +51,7 @@ addEventListener(
 );
 // As on a phone, where it is the default, this takes hidden tabs out of reach.
 enableScreens();
-castOff(phone);
+startSimulation(phone);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>

@@ -4,8 +4,8 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import FaultBoundary from './components/common/FaultBoundary';
-import { DevicesContext } from './hooks/useDevices';
+import ErrorBoundary from './components/common/ErrorBoundary';
+import { DevicesContext } from './hooks/common/useDevices';
 import Root from './navigation/Root';
 import { shareLocation } from './services/shareLocation';
 import { openStore } from './store';
@@ -26,9 +26,9 @@ export default function App({ devices }: { devices: Devices }) {
       <SafeAreaProvider>
         <DevicesContext value={shared}>
           <Provider store={store}>
-            <FaultBoundary onRetry={() => store.dispatch(overlaysCleared())}>
+            <ErrorBoundary onRetry={() => store.dispatch(overlaysCleared())}>
               <Root />
-            </FaultBoundary>
+            </ErrorBoundary>
           </Provider>
         </DevicesContext>
       </SafeAreaProvider>

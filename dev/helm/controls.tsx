@@ -1,5 +1,5 @@
 /** The helm's three kinds of control, each bound to one condition. */
-import useSignal from '../../src/hooks/useSignal';
+import useSignal from '../../src/hooks/common/useSignal';
 import { conditions, setConditions, type Conditions } from './conditions';
 
 interface Bound<T> {

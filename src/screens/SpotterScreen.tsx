@@ -1,9 +1,9 @@
 /** The Spotter tab. It holds what outlasts a visit; the camera and sensors run only while it shows. */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useAlignment from '../hooks/useAlignment';
-import useIsShowing from '../hooks/useIsShowing';
-import useLayoutSize from '../hooks/useLayoutSize';
+import useAlignment from '../hooks/spotter/useAlignment';
+import useIsShowing from '../hooks/common/useIsShowing';
+import useLayoutSize from '../hooks/common/useLayoutSize';
 import LiveSpotter from './LiveSpotter';
 
 export default function SpotterScreen() {

@@ -6,8 +6,8 @@ import Button from '../components/common/Button';
 import FactCard from '../components/common/FactCard';
 import Type from '../components/common/Type';
 import ShorePicture from '../components/welcome/ShorePicture';
-import usePermissions from '../hooks/usePermissions';
-import usePrefs from '../hooks/usePrefs';
+import usePermissions from '../hooks/common/usePermissions';
+import usePrefs from '../hooks/common/usePrefs';
 import { space } from '../theme';
 
 const PROMISES: Message[] = [

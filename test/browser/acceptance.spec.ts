@@ -3,10 +3,10 @@ import catalog from '../../assets/catalog/catalog.json';
 import { PET_POLICY_TEXT } from '../../src/services/wording';
 import {
   atHelm,
-  comeAboard,
+  openSpotter,
   drag,
   drawnOnMap,
-  lieStill,
+  holdBoatStill,
   openMap,
   press,
   pressMoving,
@@ -23,8 +23,8 @@ const pillIds = page =>
     .evaluateAll(pills => pills.map(pill => pill.dataset.testid));
 
 async function openNearestPill(page) {
-  await lieStill(page);
-  await comeAboard(page);
+  await holdBoatStill(page);
+  await openSpotter(page);
   await press(page, 'Preview', 'switch');
   await page.waitForTimeout(1000);
   const [id] = await pillIds(page);
@@ -51,7 +51,7 @@ test('1. First launch offline', async ({ page }) => {
 });
 
 test('2. Pin colors', async ({ page }) => {
-  await comeAboard(page);
+  await openSpotter(page);
   await openMap(page);
   let pins = [];
   await expect(async () => {
@@ -85,7 +85,7 @@ test('2. Pin colors', async ({ page }) => {
 });
 
 test('3. Preview lights up the shoreline', async ({ page }) => {
-  await comeAboard(page);
+  await openSpotter(page);
   await atHelm(page, helm => helm.getByLabel('Place').selectOption('farAway'));
   await press(page, 'Use Preview');
   const views = [];
@@ -138,7 +138,7 @@ test('6. Lakefront filter on both tabs, and 7. Filters persist', async ({
   const matches = ({ lakefront, bedrooms }) =>
     lakefront && bedrooms >= 4 && bedrooms <= 6;
   const count = properties.filter(matches).length;
-  await comeAboard(page);
+  await openSpotter(page);
   await openMap(page);
   await press(page, 'Filters');
   await press(page, 'Lakefront only', 'switch');
@@ -165,7 +165,7 @@ test('6. Lakefront filter on both tabs, and 7. Filters persist', async ({
 });
 
 test('8. No agencies selected', async ({ page }) => {
-  await comeAboard(page);
+  await openSpotter(page);
   await openMap(page);
   await press(page, 'Filters');
   for (const { name } of agencies) {
@@ -192,14 +192,14 @@ test('9. Camera denied', async ({ page }) => {
 });
 
 test('10. Poor compass', async ({ page }) => {
-  await comeAboard(page);
+  await openSpotter(page);
   await atHelm(page, helm => helm.getByLabel('Accuracy').fill('40'));
   await expect(page.getByText('Calibrate compass')).toBeVisible();
   await expect(page.getByTestId('markers')).toHaveCSS('opacity', '0.5');
 });
 
 test('11. Satellite view', async ({ page }) => {
-  await comeAboard(page);
+  await openSpotter(page);
   await openMap(page);
   await press(page, 'Satellite', 'radio');
   await expect(page.getByTestId('base-satellite')).toBeVisible();
@@ -212,7 +212,7 @@ test('12. No data leaves the device', async ({ page, context, baseURL }) => {
   const requests = [];
   context.on('request', request => requests.push(request.url()));
   await page.clock.install();
-  await comeAboard(page);
+  await openSpotter(page);
   await page.waitForLoadState('networkidle');
   const atLaunch = requests.length;
 

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { lieStill, openMap, press, pressMoving, test } from './app';
+import { holdBoatStill, openMap, press, pressMoving, test } from './app';
 
 const CONTROLS = ['button', 'switch', 'checkbox', 'radio', 'slider', 'tab']
   .map(role => `main [role=${role}]`)
@@ -57,7 +57,7 @@ for (const [width, height] of [
     page,
   }) => {
     await page.setViewportSize({ width, height });
-    await lieStill(page, { cameraBroken: true });
+    await holdBoatStill(page, { cameraBroken: true });
     await page.goto('/');
     await audit(page);
     await press(page, 'Skip');

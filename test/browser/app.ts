@@ -17,14 +17,14 @@ export const test = base.extend({
 export const press = (scope, name, role = 'button') =>
   scope.getByRole(role, { name, exact: true }).click();
 
-export async function comeAboard(page) {
+export async function openSpotter(page) {
   await page.goto('/');
   await press(page, 'Allow camera & location');
   await expect(page.getByTestId(/^pill-/).first()).toBeVisible();
 }
 
 /** Call it first. The boat lies on glass, so every run sees the same pills. */
-export function lieStill(page, conditions = {}) {
+export function holdBoatStill(page, conditions = {}) {
   const helm = JSON.stringify({
     place: 'preview',
     waves: 0,

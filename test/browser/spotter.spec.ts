@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
-import { atHelm, comeAboard, drag, lieStill, press, test } from './app';
+import { atHelm, openSpotter, drag, holdBoatStill, press, test } from './app';
 
 /** From here on, time moves only when the test says, so a slow machine changes nothing. */
-async function comeAboardAndStopTime(page) {
+async function openSpotterAndStopTime(page) {
   await page.clock.install();
-  await comeAboard(page);
+  await openSpotter(page);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 20_000);
 }
 
@@ -44,7 +44,7 @@ async function watchStems(page, seconds) {
 test('stems land on the camera’s houses while the boat moves', async ({
   page,
 }) => {
-  await comeAboardAndStopTime(page);
+  await openSpotterAndStopTime(page);
   await atHelm(page, helm => helm.getByLabel('Speed').fill('8'));
   expect(await watchStems(page, 5)).toBeGreaterThan(0.95);
 });
@@ -52,7 +52,7 @@ test('stems land on the camera’s houses while the boat moves', async ({
 test('with a biased compass, dragging in Align puts the stems back on their houses', async ({
   page,
 }) => {
-  await comeAboardAndStopTime(page);
+  await openSpotterAndStopTime(page);
   await atHelm(page, helm => helm.getByLabel('Bias').fill('8'));
   await press(page, 'Align');
   expect(await watchStems(page, 1)).toBeLessThan(0.1);
@@ -64,8 +64,8 @@ test('with a biased compass, dragging in Align puts the stems back on their hous
 test('a pill that slides out from under the pointer still opens', async ({
   page,
 }) => {
-  await lieStill(page);
-  await comeAboard(page);
+  await holdBoatStill(page);
+  await openSpotter(page);
   const { x, y, label } = await page
     .getByRole('button', { name: /bedroom/ })
     .evaluateAll(targets =>

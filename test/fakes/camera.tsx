@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useSignal from '../../src/hooks/useSignal';
+import useSignal from '../../src/hooks/common/useSignal';
 import type { CameraProps } from '../../src/types/devices';
 import type { CameraOptics } from '../../src/types/sensors';
 import { fakeSignal } from './signal';

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import useSignal from '../../src/hooks/useSignal';
+import useSignal from '../../src/hooks/common/useSignal';
 import type { Signal } from '../../src/types/devices';
 import type { MapViewProps } from '../../src/types/map';
 import { fakeSignal } from './signal';

@@ -7,7 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import useLayoutSize from '../../hooks/useLayoutSize';
+import useLayoutSize from '../../hooks/common/useLayoutSize';
 import { clamp } from '../../services/geometry';
 import { corner, lifted, palette, TOUCH_TARGET } from '../../theme';
 

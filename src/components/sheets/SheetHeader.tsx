@@ -1,6 +1,6 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
-import useBackButton from '../../hooks/useBackButton';
+import useBackButton from '../../hooks/common/useBackButton';
 import { corner, palette, space } from '../../theme';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';

@@ -1,6 +1,6 @@
 /** The controls of Align, in the center card's place. */
 import { StyleSheet, View } from 'react-native';
-import type { Alignment } from '../../hooks/useAlignment';
+import type { Alignment } from '../../hooks/spotter/useAlignment';
 import { offsetText } from '../../services/wording';
 import { cardFrame, lifted, palette, space } from '../../theme';
 import Chip from '../common/Chip';

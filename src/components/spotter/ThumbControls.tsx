@@ -1,7 +1,7 @@
 /** The foot of the Spotter: the way out of Preview, Align, and the card beneath them. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Alignment } from '../../hooks/useAlignment';
+import type { Alignment } from '../../hooks/spotter/useAlignment';
 import { offsetText } from '../../services/wording';
 import { space } from '../../theme';
 import Chip from '../common/Chip';

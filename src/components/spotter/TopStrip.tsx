@@ -1,7 +1,7 @@
 /** Heading, GPS quality, Preview and Filters. */
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useOverlayTextScale from '../../hooks/useOverlayTextScale';
+import useOverlayTextScale from '../../hooks/spotter/useOverlayTextScale';
 import { CONTROLS } from '../../services/placement/stage';
 import type { Readout } from '../../services/spotterReadout';
 import { palette, space } from '../../theme';

@@ -31,7 +31,7 @@ export class PlacementEngine<H extends House> {
   }
 
   /** Holds the position at one place whatever the GPS says or, with null, lets it go. */
-  moorAt(place: LatLon | null): void {
+  setFixedPosition(place: LatLon | null): void {
     this.mooring = place;
     this.position = new PositionTracker();
   }

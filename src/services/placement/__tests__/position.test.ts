@@ -82,7 +82,7 @@ test.each([
 test.each([
   ['a long gap', spotter => spotter.run(20_000)],
   ['a wrong start', () => {}],
-  ['leaving Preview', spotter => spotter.engine.moorAt(null)],
+  ['leaving Preview', spotter => spotter.engine.setFixedPosition(null)],
 ])('after %s it begins at the new place, with no sweep', (_kind, interrupt) => {
   const spotter = abeam();
   lieAtAnchor(spotter, 1000);
@@ -112,7 +112,7 @@ test.each([
 
 test('Preview ignores the GPS', () => {
   const spotter = abeam();
-  spotter.engine.moorAt(BOAT);
+  spotter.engine.setFixedPosition(BOAT);
   expect(spotter.fix(placeAt(90, 30)).next()).toMatchObject({
     position: BOAT,
     gps: null,

@@ -1,6 +1,6 @@
 /** The user's correction to the compass. It is never saved, because the error changes. */
 import { useCallback, useState } from 'react';
-import { clamp } from '../services/geometry';
+import { clamp } from '../../services/geometry';
 
 const LARGEST_DEG = 45;
 

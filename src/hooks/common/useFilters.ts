@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
-import { countActiveFilters, fitFilters } from '../services/filters';
-import { DEFAULT_SETTINGS } from '../services/settings/schema';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { filtersOpened } from '../store/overlaySlice';
+import { countActiveFilters, fitFilters } from '../../services/filters';
+import { DEFAULT_SETTINGS } from '../../services/settings/schema';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { filtersOpened } from '../../store/overlaySlice';
 import {
   selectEmptyReason,
   selectFilters,
   selectLimits,
-} from '../store/selectors';
-import { filtersReplaced } from '../store/settingsSlice';
-import type { FilterSettings } from '../types/settings';
+} from '../../store/selectors';
+import { filtersReplaced } from '../../store/settingsSlice';
+import type { FilterSettings } from '../../types/settings';
 import useDevices from './useDevices';
 
 export default function useFilters() {

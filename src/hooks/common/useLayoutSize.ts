@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../types/placement';
+import type { Size } from '../../types/placement';
 
 /** A view's size, and its `onLayout`. A hidden view keeps the size that it last had. */
 export default function useLayoutSize() {

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectPrefs } from '../store/selectors';
-import { prefsChanged } from '../store/settingsSlice';
-import type { AppPrefs } from '../types/settings';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPrefs } from '../../store/selectors';
+import { prefsChanged } from '../../store/settingsSlice';
+import type { AppPrefs } from '../../types/settings';
 
 export default function usePrefs() {
   const dispatch = useAppDispatch();

@@ -1,10 +1,10 @@
 /** Drops the map's imagery when it fails, and tries again when that could help. */
 import { useCallback, useEffect, useState } from 'react';
-import { useAppDispatch } from '../store/hooks';
-import { toastSetOnce } from '../store/overlaySlice';
-import type { MapStyle } from '../types/settings';
-import useDevices from './useDevices';
-import useSignal from './useSignal';
+import { useAppDispatch } from '../../store/hooks';
+import { toastSetOnce } from '../../store/overlaySlice';
+import type { MapStyle } from '../../types/settings';
+import useDevices from '../common/useDevices';
+import useSignal from '../common/useSignal';
 
 const RETRY_MS = 30_000;
 

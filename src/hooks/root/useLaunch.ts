@@ -1,10 +1,10 @@
 /** Gathers what the first screen needs: the catalog, the settings and the permissions. */
 import { useCallback, useEffect, useState } from 'react';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { loadCatalog, permissionsLearned } from '../store/launchSlice';
-import { toastSet } from '../store/overlaySlice';
-import useDevices from './useDevices';
-import useSignal from './useSignal';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { loadCatalog, permissionsLearned } from '../../store/launchSlice';
+import { toastSet } from '../../store/overlaySlice';
+import useDevices from '../common/useDevices';
+import useSignal from '../common/useSignal';
 
 /** After this long the app opens on the defaults, and takes the settings when they come. */
 const SETTINGS_PATIENCE_MS = 3000;

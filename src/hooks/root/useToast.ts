@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { toastSet } from '../store/overlaySlice';
-import useAnnouncement from './useAnnouncement';
-import useDevices from './useDevices';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { toastSet } from '../../store/overlaySlice';
+import useAnnouncement from '../common/useAnnouncement';
+import useDevices from '../common/useDevices';
 
 const SHOWN_MS = 5000;
 

@@ -12,10 +12,10 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
-import { distanceText } from '../services/wording';
-import type { Property } from '../types/catalog';
-import type { Frame } from '../types/placement';
-import type { ShownMarker } from '../types/spotter';
+import { distanceText } from '../../services/wording';
+import type { Property } from '../../types/catalog';
+import type { Frame } from '../../types/placement';
+import type { ShownMarker } from '../../types/spotter';
 
 function glide<T extends Record<string, number>>(
   value: SharedValue<T>,

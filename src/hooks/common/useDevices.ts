@@ -1,6 +1,6 @@
 /** The devices that the entry point handed to `<App>`. */
 import { createContext, useContext } from 'react';
-import type { Devices } from '../types/devices';
+import type { Devices } from '../../types/devices';
 
 export const DevicesContext = createContext<Devices | null>(null);
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useAppSelector } from '../store/hooks';
-import type { Fix } from '../types/sensors';
+import { useAppSelector } from '../../store/hooks';
+import type { Fix } from '../../types/sensors';
 import useDevices from './useDevices';
 import useSignal from './useSignal';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { webLinkHost } from '../services/webLink';
-import useAnnouncement from './useAnnouncement';
-import useDevices from './useDevices';
-import useSignal from './useSignal';
+import { webLinkHost } from '../../services/webLink';
+import useAnnouncement from '../common/useAnnouncement';
+import useDevices from '../common/useDevices';
+import useSignal from '../common/useSignal';
 
 /** Hands an http or https address to the system browser, and says why when it cannot. */
 export default function useWebLink(url: string | undefined) {

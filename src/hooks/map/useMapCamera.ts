@@ -1,12 +1,12 @@
 /** Where the map looks. It outlives the map itself, in memory only. */
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { closeAround, wholeLake } from '../services/map/viewpoints';
-import { useAppDispatch } from '../store/hooks';
-import { toastSet } from '../store/overlaySlice';
-import type { LatLon } from '../types/geo';
-import type { MapHandle, Viewpoint } from '../types/map';
-import type { Size } from '../types/placement';
-import useDevices from './useDevices';
+import { closeAround, wholeLake } from '../../services/map/viewpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { toastSet } from '../../store/overlaySlice';
+import type { LatLon } from '../../types/geo';
+import type { MapHandle, Viewpoint } from '../../types/map';
+import type { Size } from '../../types/placement';
+import useDevices from '../common/useDevices';
 
 const FIX_PATIENCE_MS = 10_000;
 

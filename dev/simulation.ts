@@ -37,7 +37,7 @@ function applyHelm(phone: FakePhone): void {
   }
 }
 
-export function castOff(phone: FakePhone): void {
+export function startSimulation(phone: FakePhone): void {
   applyHelm(phone);
   conditions.subscribe(() => applyHelm(phone));
 

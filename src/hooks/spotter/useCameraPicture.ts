@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { CameraOptics } from '../types/sensors';
+import type { CameraOptics } from '../../types/sensors';
 
 /** Follows whether the camera is showing a picture. A new `attempt` should remount it. */
 export default function useCameraPicture(permitted: boolean) {

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
-import { isSameCoordinate } from '../services/groupByCoordinate';
-import { useAppSelector } from '../store/hooks';
+import { isSameCoordinate } from '../../services/groupByCoordinate';
+import { useAppSelector } from '../../store/hooks';
 import {
   selectMatches,
   selectPins,
   selectPropertyFinder,
-} from '../store/selectors';
-import useOpenRentals from './useOpenRentals';
+} from '../../store/selectors';
+import useOpenRentals from '../common/useOpenRentals';
 
 /** The filtered rentals as pins. A tap chooses every rental on the pin's coordinate. */
 export default function usePins() {

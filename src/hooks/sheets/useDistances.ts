@@ -1,17 +1,17 @@
-import { PREVIEW_POINT } from '../constants/lake';
-import { isWeakFix } from '../services/fixQuality';
-import { metersBetween } from '../services/geometry';
-import { distanceText } from '../services/wording';
-import type { LatLon } from '../types/geo';
-import useDevices from './useDevices';
-import useLatestFix from './useLatestFix';
-import usePrefs from './usePrefs';
+import { PREVIEW_POINT } from '../../constants/lake';
+import { isWeakFix } from '../../services/fixQuality';
+import { metersBetween } from '../../services/geometry';
+import { distanceText } from '../../services/wording';
+import type { LatLon } from '../../types/geo';
+import useDevices from '../common/useDevices';
+import useCurrentPlace from '../common/useCurrentPlace';
+import usePrefs from '../common/usePrefs';
 
 /** Words for how far off a place is, or null while no position is known. */
 export default function useDistances() {
   const { clock } = useDevices();
   const [{ previewEnabled }] = usePrefs();
-  const fix = useLatestFix(!previewEnabled);
+  const fix = useCurrentPlace(!previewEnabled);
   const from = (origin: LatLon, originText: string) => ({
     to: (place: LatLon) => distanceText(metersBetween(origin, place)),
     originText,

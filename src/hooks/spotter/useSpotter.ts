@@ -1,13 +1,13 @@
 /** The running Spotter: sensors in, and out come markers, a readout and taps on pills. */
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { readFrame } from '../services/spotterReadout';
-import type { Property } from '../types/catalog';
-import type { Frame, Stage } from '../types/placement';
-import type { ChoosePill } from '../types/spotter';
-import useDevices from './useDevices';
+import { readFrame } from '../../services/spotterReadout';
+import type { Property } from '../../types/catalog';
+import type { Frame, Stage } from '../../types/placement';
+import type { ChoosePill } from '../../types/spotter';
+import useDevices from '../common/useDevices';
 import useGlidingMarkers from './useGlidingMarkers';
-import useOpenRentals from './useOpenRentals';
+import useOpenRentals from '../common/useOpenRentals';
 import usePlacement from './usePlacement';
 
 /** A sensor that is silent for less than this is starting, not missing. */

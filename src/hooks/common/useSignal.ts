@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { Signal } from '../types/devices';
+import type { Signal } from '../../types/devices';
 
 export default function useSignal<T>({ subscribe, get }: Signal<T>): T {
   return useSyncExternalStore(subscribe, get);

@@ -2,25 +2,25 @@
 import { Component, type ReactNode } from 'react';
 import Panel from './Panel';
 
-interface FaultBoundaryProps {
+interface ErrorBoundaryProps {
   onRetry: () => void;
   children: ReactNode;
 }
 
-export default class FaultBoundary extends Component<FaultBoundaryProps> {
-  state = { faulted: false };
+export default class ErrorBoundary extends Component<ErrorBoundaryProps> {
+  state = { failed: false };
 
   static getDerivedStateFromError() {
-    return { faulted: true };
+    return { failed: true };
   }
 
   retry = () => {
     this.props.onRetry();
-    this.setState({ faulted: false });
+    this.setState({ failed: false });
   };
 
   render() {
-    return this.state.faulted ? (
+    return this.state.failed ? (
       <Panel
         icon="lifebuoy"
         title="Something went wrong"

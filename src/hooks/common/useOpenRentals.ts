@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useAppDispatch } from '../store/hooks';
-import { rentalsChosen } from '../store/overlaySlice';
-import type { Property } from '../types/catalog';
+import { useAppDispatch } from '../../store/hooks';
+import { rentalsChosen } from '../../store/overlaySlice';
+import type { Property } from '../../types/catalog';
 
 /** Opens one rental's details, or a list of several. */
 export default function useOpenRentals() {

@@ -1,16 +1,16 @@
 /** Feeds the sensors to a placement engine, and refreshes it for as long as it is mounted. */
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { PREVIEW_POINT } from '../constants/lake';
-import { REFRESH_MS } from '../constants/spotter';
-import { clamp } from '../services/geometry';
-import { PlacementEngine } from '../services/placement/engine';
-import { useAppSelector } from '../store/hooks';
-import { selectMatches } from '../store/selectors';
-import type { Property } from '../types/catalog';
-import type { Frame, Stage } from '../types/placement';
-import type { CompassReading, Fix } from '../types/sensors';
-import useDevices from './useDevices';
-import useFixes from './useFixes';
+import { PREVIEW_POINT } from '../../constants/lake';
+import { REFRESH_MS } from '../../constants/spotter';
+import { clamp } from '../../services/geometry';
+import { PlacementEngine } from '../../services/placement/engine';
+import { useAppSelector } from '../../store/hooks';
+import { selectMatches } from '../../store/selectors';
+import type { Property } from '../../types/catalog';
+import type { Frame, Stage } from '../../types/placement';
+import type { CompassReading, Fix } from '../../types/sensors';
+import useDevices from '../common/useDevices';
+import useFixes from '../common/useFixes';
 
 /** Timers fire on display frames. This much lateness is made up on the next refresh. */
 const DISPLAY_FRAME_MS = 17;
@@ -35,7 +35,7 @@ export default function usePlacement({
 
   useEffect(() => engine.setHouses(houses), [engine, houses]);
   useEffect(
-    () => engine.moorAt(preview ? PREVIEW_POINT : null),
+    () => engine.setFixedPosition(preview ? PREVIEW_POINT : null),
     [engine, preview],
   );
   useFixes(

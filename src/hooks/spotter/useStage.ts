@@ -1,10 +1,10 @@
 /** Measures the room that the controls and any banner leave for pills. */
 import { useMemo } from 'react';
-import { fieldOfView } from '../services/placement/fieldOfView';
-import { buildStage, CONTROLS } from '../services/placement/stage';
-import type { Size } from '../types/placement';
-import type { CameraOptics } from '../types/sensors';
-import useLayoutSize from './useLayoutSize';
+import { fieldOfView } from '../../services/placement/fieldOfView';
+import { buildStage, CONTROLS } from '../../services/placement/stage';
+import type { Size } from '../../types/placement';
+import type { CameraOptics } from '../../types/sensors';
+import useLayoutSize from '../common/useLayoutSize';
 import useOverlayTextScale from './useOverlayTextScale';
 
 export default function useStage(view: Size, optics: CameraOptics | null) {

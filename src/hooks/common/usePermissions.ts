@@ -1,6 +1,6 @@
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { permissionsLearned } from '../store/launchSlice';
-import { toastSet } from '../store/overlaySlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { permissionsLearned } from '../../store/launchSlice';
+import { toastSet } from '../../store/overlaySlice';
 import useDevices from './useDevices';
 
 export default function usePermissions() {
