@@ -48,6 +48,14 @@ export const propertySchema = z.object({
   sourceUpdated: z.iso.date(),
 });
 
+const ring = z.array(z.tuple([z.number(), z.number()])).min(4);
+
+/** The water, as GeoJSON: each polygon is an outline and then its islands, in longitude and latitude. */
+export const shorelineSchema = z.object({
+  type: z.literal('MultiPolygon'),
+  coordinates: z.array(z.array(ring).min(1)).min(1),
+});
+
 const hasUniqueIds = (records: { id: string }[]) =>
   new Set(records.map(({ id }) => id)).size === records.length;
 
@@ -68,6 +76,7 @@ export const catalogSchema = z
       .array(propertySchema)
       .min(1)
       .refine(hasUniqueIds, 'an id is repeated'),
+    shoreline: shorelineSchema.optional(),
   })
   .refine(
     ({ dataVersion, properties }) =>
