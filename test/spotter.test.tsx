@@ -67,12 +67,17 @@ describe('permissions', () => {
     expect(screen.queryByText('Location is off')).toBeNull();
   });
 
-  test('with location alone, live markers can go over the gradient', async () => {
-    await launchAfloat(SHORE, { permissions: { camera: 'denied' } });
+  test('with location alone, live markers can go over the gradient, also after a restart', async () => {
+    const phone = await launchAfloat(SHORE, {
+      permissions: { camera: 'denied' },
+    });
     expect(drawn('pill')).toEqual([]);
     await tap('Go on without it');
     expect(drawn('pill')).toEqual(['a', 'b']);
     expect(gradient()).not.toBeNull();
+
+    await relaunch(phone);
+    expect(screen.queryByText('The camera is off')).toBeNull();
   });
 });
 

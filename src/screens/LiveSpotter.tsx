@@ -37,21 +37,14 @@ import type { Size } from '../types/placement';
 interface LiveSpotterProps {
   view: Size;
   alignment: Alignment;
-  cameraWaived: boolean;
-  onWaiveCamera: () => void;
 }
 
-export default function LiveSpotter({
-  view,
-  alignment,
-  cameraWaived,
-  onWaiveCamera,
-}: LiveSpotterProps) {
+export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
   const { Camera, Compass, screen } = useDevices();
   const agencyOf = useAppSelector(selectAgencyOf);
   const sample = useAppSelector(selectIsSample);
   const sheetOpen = useAppSelector(selectIsSheetOpen);
-  const [{ previewEnabled: preview }, changePrefs] = usePrefs();
+  const [{ previewEnabled: preview, cameraWaived }, changePrefs] = usePrefs();
   const permissions = usePermissions();
   const filters = useFilters();
   const cameraPermitted = permissions.answers.camera === 'granted';
@@ -84,7 +77,10 @@ export default function LiveSpotter({
     allow: { label: 'Allow camera & location', onPress: permissions.request },
     settings: { label: 'Open Settings', onPress: permissions.openSettings },
     preview: { label: 'Use Preview', onPress: () => setPreview(true) },
-    waiveCamera: { label: 'Go on without it', onPress: onWaiveCamera },
+    waiveCamera: {
+      label: 'Go on without it',
+      onPress: () => changePrefs({ cameraWaived: true }),
+    },
     retryCamera: { label: 'Try again', onPress: camera.retry },
     resetFilters: { label: 'Reset', onPress: filters.reset },
   };

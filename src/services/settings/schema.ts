@@ -20,6 +20,8 @@ export const prefsSchema = z.object({
   previewEnabled: z.boolean().catch(false),
   mapStyle: z.enum(['standard', 'satellite']).catch('standard'),
   onboardingDone: z.boolean().catch(false),
+  /** The user chose to go on without the camera. */
+  cameraWaived: z.boolean().catch(false),
 });
 
 export const DEFAULT_SETTINGS = {
