@@ -154,7 +154,7 @@ export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
               focus={focus}
               distance={readout.focusDistance}
               agencyOf={agencyOf}
-              onOpen={spotter.openRentals}
+              onOpen={property => spotter.choosePill(property, 'rental')()}
             />
           </ThumbControls>
         )}

@@ -23,7 +23,8 @@ function DetailSheet({ id }: { id: string }) {
   const property = useAppSelector(selectPropertyFinder)(id);
   const agency = useAppSelector(selectAgencyOf)(property);
   const sample = useAppSelector(selectIsSample);
-  const distances = useDistances();
+  const spotterView = useAppSelector(state => state.overlay.spotterView);
+  const distances = useDistances(spotterView?.preview ?? false);
   const link = useWebLink(property.listingUrl);
   return (
     <Sheet
@@ -48,7 +49,8 @@ function ListSheet({ ids }: { ids: string[] }) {
   const dispatch = useAppDispatch();
   const properties = ids.map(useAppSelector(selectPropertyFinder));
   const agencyOf = useAppSelector(selectAgencyOf);
-  const distances = useDistances();
+  const spotterView = useAppSelector(state => state.overlay.spotterView);
+  const distances = useDistances(spotterView?.preview ?? false);
   const open = useOpenRentals();
   return (
     <Sheet
@@ -59,7 +61,7 @@ function ListSheet({ ids }: { ids: string[] }) {
         properties={properties}
         agencyOf={agencyOf}
         distanceTo={distances?.to}
-        onChoose={open}
+        onChoose={property => open([property], spotterView)}
       />
     </Sheet>
   );

@@ -7,7 +7,20 @@ interface Sheets {
   detailId: string | null;
 }
 
+/** How the rentals in the sheets looked from the Spotter, when they were chosen there. */
+export interface SpotterView {
+  preview: boolean;
+  /** Those that lay behind the shore. */
+  hiddenIds: string[];
+}
+
+interface Choice {
+  ids: string[];
+  spotterView: SpotterView | null;
+}
+
 interface OverlayState extends Sheets {
+  spotterView: SpotterView | null;
   toast: string | null;
   toldOnce: string[];
 }
@@ -16,6 +29,7 @@ const initialState: OverlayState = {
   filtersOpen: false,
   listedIds: null,
   detailId: null,
+  spotterView: null,
   toast: null,
   toldOnce: [],
 };
@@ -28,7 +42,11 @@ export const overlaySlice = createSlice({
       state.filtersOpen = true;
     },
     /** One rental opens its details, and several open a list. */
-    rentalsChosen(state, { payload: ids }: PayloadAction<string[]>) {
+    rentalsChosen(
+      state,
+      { payload: { ids, spotterView } }: PayloadAction<Choice>,
+    ) {
+      state.spotterView = spotterView;
       if (ids.length > 1) {
         state.listedIds = ids;
       } else {

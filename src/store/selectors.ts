@@ -28,6 +28,12 @@ export const selectIsSheetOpen = ({ overlay }: AppState) =>
   overlay.listedIds !== null ||
   overlay.detailId !== null;
 
+/** The rental whose details are open. */
+export const selectDetailId = (state: AppState) => state.overlay.detailId;
+
+/** The rentals whose list is open. */
+export const selectListedIds = (state: AppState) => state.overlay.listedIds;
+
 export const selectCatalog = (state: AppState) =>
   known(state.launch.catalog, 'The catalog');
 

@@ -18,7 +18,7 @@ export default function usePins() {
     (pinId: string) => {
       const pin = findProperty(pinId);
       const units = matches.filter(unit => isSameCoordinate(unit, pin));
-      openRentals(...units);
+      openRentals(units);
     },
     [findProperty, matches, openRentals],
   );

@@ -5,19 +5,17 @@ import { distanceText } from '../../services/wording';
 import type { LatLon } from '../../types/geo';
 import useDevices from '../common/useDevices';
 import useCurrentPlace from '../common/useCurrentPlace';
-import usePrefs from '../common/usePrefs';
 
 /** Words for how far off a place is, or null while no position is known. */
-export default function useDistances() {
+export default function useDistances(preview: boolean) {
   const { clock } = useDevices();
-  const [{ previewEnabled }] = usePrefs();
-  const fix = useCurrentPlace(!previewEnabled);
+  const fix = useCurrentPlace(!preview);
   const from = (origin: LatLon, originText: string) => ({
     to: (place: LatLon) => distanceText(metersBetween(origin, place)),
     originText,
   });
 
-  if (previewEnabled) {
+  if (preview) {
     return from(PREVIEW_POINT, `from ${PREVIEW_POINT.label} (Preview)`);
   }
   return (

@@ -50,10 +50,11 @@ export default function useSpotter(
         ({ house }) => house === property,
       );
       const behind = part === 'more' && marker ? marker.folded : [];
-      return () => openRentals(property, ...behind);
+      return () =>
+        openRentals([property, ...behind], { preview, hiddenIds: [] });
     },
-    [openRentals],
+    [openRentals, preview],
   );
 
-  return { ...gliding, readout, choosePill, openRentals, onCompassReading };
+  return { ...gliding, readout, choosePill, onCompassReading };
 }
