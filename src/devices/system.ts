@@ -38,6 +38,7 @@ export const links: LinksDevice = { open: url => Linking.openURL(url) };
 
 export const clock: Clock = {
   now: () => Date.now(),
+  wallTime: () => Date.now(),
   after(delayMs, run) {
     const timer = setTimeout(run, delayMs);
     return () => clearTimeout(timer);

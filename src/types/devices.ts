@@ -62,8 +62,10 @@ interface StorageDevice {
 }
 
 export interface Clock {
-  /** Milliseconds since 1970. It can jump when the phone sets its time. */
+  /** Milliseconds, for measuring time. */
   now(): number;
+  /** Milliseconds since 1970. It steps when the phone sets its time. */
+  wallTime(): number;
   after(delayMs: number, run: () => void): Unsubscribe;
 }
 

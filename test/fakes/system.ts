@@ -33,6 +33,7 @@ export function fakeClock(): Clock & { offsetMs: number } {
   const fake = {
     offsetMs: 0,
     now: () => Date.now() + fake.offsetMs,
+    wallTime: () => Date.now() + fake.offsetMs,
     after(delayMs: number, run: () => void) {
       const timer = setTimeout(run, delayMs);
       return () => clearTimeout(timer);

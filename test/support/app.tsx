@@ -117,7 +117,9 @@ export const face = (phone, headingDeg, facts = {}) =>
   happen(() => phone.compass.emit({ headingDeg, ...facts }));
 
 export const locate = (phone, place = BOAT, facts = {}) =>
-  happen(() => phone.location.emit(fixAt(place, phone.clock.now(), facts)));
+  happen(() =>
+    phone.location.emit(fixAt(place, phone.clock.wallTime(), facts)),
+  );
 
 /** A returning user, at anchor and facing north. */
 export async function launchAfloat(catalog, options) {

@@ -19,7 +19,7 @@ export default function useFilters() {
   const limits = useAppSelector(selectLimits);
 
   function change(changes: Partial<FilterSettings>) {
-    const updatedAt = new Date(clock.now()).toISOString();
+    const updatedAt = new Date(clock.wallTime()).toISOString();
     dispatch(
       filtersReplaced(fitFilters({ ...values, ...changes, updatedAt }, limits)),
     );
