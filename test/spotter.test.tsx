@@ -207,6 +207,17 @@ test('a pill moves without rendering again', async () => {
   expect(pillTargets('a')[0].props.onResponderGrant).toBe(onResponderGrant);
 });
 
+test('a pill glides between refreshes', async () => {
+  const phone = await launchAfloat(SHORE);
+  const path = [];
+  for (let frame = 1; frame <= 40; frame++) {
+    phone.compass.emit({ headingDeg: frame / 4 });
+    await wait(16);
+    path.push(spotX('a'));
+  }
+  expect(new Set(path.slice(-20)).size).toBeGreaterThan(15);
+});
+
 test('Align shifts the markers, shows its offset, resets, and is not saved', async () => {
   const phone = await launchAfloat(SHORE);
   await tap('Align');
