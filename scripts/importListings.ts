@@ -6,15 +6,17 @@ import { readCatalogFile, writeCatalogFile } from './importer/catalogFile';
 import { describeChanges } from './importer/describeChanges';
 import { runCommand } from './lib/command';
 import { asTyped, BUNDLED_CATALOG } from './lib/paths';
+import { readShoreline } from './shoreline/readShoreline';
 
 const USAGE =
-  'Usage: npm run data:import -- LISTINGS.csv --agencies AGENCIES.csv [--out FILE] [--sample]';
+  'Usage: npm run data:import -- LISTINGS.csv --agencies AGENCIES.csv [--shoreline LAKE.geojson] [--out FILE] [--sample]';
 
 runCommand(() => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       agencies: { type: 'string' },
+      shoreline: { type: 'string' },
       out: { type: 'string', default: BUNDLED_CATALOG },
       sample: { type: 'boolean', default: false },
       help: { type: 'boolean' },
@@ -38,6 +40,9 @@ runCommand(() => {
   const { catalog, errors, warnings } = buildCatalog({
     listingsFile,
     agenciesFile,
+    shoreline: values.shoreline
+      ? readShoreline(asTyped(values.shoreline)).shoreline
+      : undefined,
     sample: values.sample,
     today: new Date(),
   });

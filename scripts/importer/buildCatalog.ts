@@ -6,7 +6,12 @@ import {
   catalogSchema,
   propertySchema,
 } from '../../src/services/catalog/schema';
-import type { Agency, Catalog, Property } from '../../src/types/catalog';
+import type {
+  Agency,
+  Catalog,
+  Property,
+  Shoreline,
+} from '../../src/types/catalog';
 import { bare } from './cells';
 import { checkPlace } from './checkPlace';
 import { AGENCY_COLUMNS, LISTING_COLUMNS } from './columns';
@@ -16,6 +21,7 @@ import { Report } from './report';
 interface Sources {
   listingsFile: string;
   agenciesFile: string;
+  shoreline?: Shoreline;
   sample: boolean;
   today: Date;
 }
@@ -53,6 +59,7 @@ function linkAgency(
 export function buildCatalog({
   listingsFile,
   agenciesFile,
+  shoreline,
   sample,
   today,
 }: Sources): Outcome {
@@ -89,7 +96,7 @@ export function buildCatalog({
   }
   const properties = listings.map(({ record }) => record);
   const version = createHash('sha256')
-    .update(JSON.stringify([agencies, properties]))
+    .update(JSON.stringify([agencies, properties, shoreline]))
     .digest('hex')
     .slice(0, 8);
   const dataVersion = {
@@ -99,7 +106,12 @@ export function buildCatalog({
     sample,
   };
   return {
-    catalog: catalogSchema.parse({ dataVersion, agencies, properties }),
+    catalog: catalogSchema.parse({
+      dataVersion,
+      agencies,
+      properties,
+      shoreline,
+    }),
     errors,
     warnings,
   };

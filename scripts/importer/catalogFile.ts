@@ -25,7 +25,7 @@ export function writeCatalogFile(file: string, catalog: Catalog): void {
   try {
     writeFileSync(
       draft,
-      `${JSON.stringify(catalog).replaceAll('{"id":', '\n$&')}\n`,
+      `${JSON.stringify(catalog).replaceAll(/{"id":|"shoreline":/g, '\n$&')}\n`,
     );
     renameSync(draft, file);
   } finally {

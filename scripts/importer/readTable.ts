@@ -1,8 +1,7 @@
 /** Reads a spreadsheet's export, finding its header row and its separator. */
-import { readFileSync, statSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
+import { readText } from '../lib/readText';
 
-const LARGEST_FILE_MB = 20;
 const SEPARATORS = [',', '\t', ';', '|'];
 const HEADER_WITHIN_LINES = 50;
 
@@ -11,22 +10,6 @@ export interface Row {
   cells: string[];
   /** One quoted cell holds what look like whole rows. */
   swallowsRows: boolean;
-}
-
-function readText(file: string): string {
-  const stats = statSync(file, { throwIfNoEntry: false });
-  if (!stats?.isFile()) {
-    throw new Error(`${file}: there is no such file.`);
-  }
-  if (stats.size > LARGEST_FILE_MB * 1e6) {
-    throw new Error(`${file} is over the limit of ${LARGEST_FILE_MB} MB.`);
-  }
-  const bytes = readFileSync(file);
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Error(`${file} is not UTF-8 text. Save it again as "CSV UTF-8".`);
-  }
 }
 
 const count = (text: string, mark: string) => text.split(mark).length - 1;

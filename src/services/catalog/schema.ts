@@ -53,6 +53,8 @@ const ring = z.array(z.tuple([z.number(), z.number()])).min(4);
 /** The water, as GeoJSON: each polygon is an outline and then its islands, in longitude and latitude. */
 export const shorelineSchema = z.object({
   type: z.literal('MultiPolygon'),
+  /** Marks the sample's freehand outline, which no release may carry. */
+  sketch: z.literal(true).optional(),
   coordinates: z.array(z.array(ring).min(1)).min(1),
 });
 
