@@ -64,6 +64,11 @@ export function iosProblems(): string[] {
       UIAppFonts: z.array(z.string()),
       NSCameraUsageDescription: z.string().min(1),
       NSLocationWhenInUseUsageDescription: z.string().min(1),
+      // The permissions library warns without it whenever it checks precision.
+      NSLocationTemporaryUsageDescriptionDictionary: z.record(
+        z.string(),
+        z.string().min(1),
+      ),
     })
     .parse(parsePlist(readXml(`${APP}/Info.plist`)));
   const resources = [...bundledResources(), ICON_FONT];
