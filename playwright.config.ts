@@ -7,8 +7,8 @@ export default defineConfig({
   testDir: 'test/browser',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  // The simulated boat sails in real time, and needs the processor to itself.
-  workers: 1,
+  fullyParallel: true,
+  workers: '75%',
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,

@@ -12,6 +12,7 @@ import {
   pressMoving,
   rentalsOnMap,
   test,
+  untilStill,
 } from './app';
 
 const { agencies, properties, dataVersion } = catalog;
@@ -26,7 +27,7 @@ async function openNearestPill(page) {
   await holdBoatStill(page);
   await openSpotter(page);
   await press(page, 'Preview', 'switch');
-  await page.waitForTimeout(1000);
+  await untilStill(page);
   const [id] = await pillIds(page);
   await pressMoving(page.getByTestId(id).getByRole('button').first());
   return rowOf(id);
@@ -85,6 +86,7 @@ test('2. Pin colors', async ({ page }) => {
 });
 
 test('3. Preview lights up the shoreline', async ({ page }) => {
+  await holdBoatStill(page);
   await openSpotter(page);
   await atHelm(page, helm => helm.getByLabel('Place').selectOption('farAway'));
   await press(page, 'Use Preview');
@@ -92,7 +94,7 @@ test('3. Preview lights up the shoreline', async ({ page }) => {
   for (let sixth = 0; sixth < 6; sixth++) {
     await drag(page, [320, 560], [70, 560]);
     await drag(page, [320, 560], [70, 560]);
-    await page.waitForTimeout(1500);
+    await untilStill(page);
     views.push(await pillIds(page));
     for (const text of await page.getByTestId(/^pill-/).allTextContents()) {
       expect(text).toMatch(/^(Studio|\d+ BR) [\d.]+ (ft|mi)/);
@@ -191,11 +193,15 @@ test('9. Camera denied', async ({ page }) => {
   await expect(page.getByTestId('gradient-horizon')).toBeVisible();
 });
 
-test('10. Poor compass', async ({ page }) => {
-  await openSpotter(page);
-  await atHelm(page, helm => helm.getByLabel('Accuracy').fill('40'));
-  await expect(page.getByText('Calibrate compass')).toBeVisible();
-  await expect(page.getByTestId('markers')).toHaveCSS('opacity', '0.5');
+test.describe('over the painted shore', () => {
+  test.use({ paintCamera: true });
+
+  test('10. Poor compass', async ({ page }) => {
+    await openSpotter(page);
+    await atHelm(page, helm => helm.getByLabel('Accuracy').fill('40'));
+    await expect(page.getByText('Calibrate compass')).toBeVisible();
+    await expect(page.getByTestId('markers')).toHaveCSS('opacity', '0.5');
+  });
 });
 
 test('11. Satellite view', async ({ page }) => {

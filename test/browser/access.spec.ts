@@ -1,13 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { holdBoatStill, openMap, press, pressMoving, test } from './app';
-
-const CONTROLS = ['button', 'switch', 'checkbox', 'radio', 'slider', 'tab']
-  .map(role => `main [role=${role}]`)
-  .join();
+import {
+  CONTROLS,
+  holdBoatStill,
+  openMap,
+  press,
+  pressMoving,
+  test,
+  untilStill,
+} from './app';
 
 async function audit(page) {
-  await page.waitForTimeout(800);
+  await expect(page.locator(CONTROLS).first()).toBeAttached();
+  await untilStill(page);
   const { violations } = await new AxeBuilder({ page })
     .include('main')
     .analyze();

@@ -1,8 +1,31 @@
 /** The browser tests' fixture and steps. Any console error fails a test. */
 import { test as base, expect } from '@playwright/test';
 
+export const CONTROLS = [
+  'button',
+  'switch',
+  'checkbox',
+  'radio',
+  'slider',
+  'tab',
+]
+  .map(role => `main [role=${role}]`)
+  .join();
+
+/** Without a graphics card, filling in the camera's picture takes a whole core. */
+function skipCanvasPainting() {
+  for (const method of ['drawImage', 'ellipse', 'fill', 'fillRect']) {
+    CanvasRenderingContext2D.prototype[method] = () => {};
+  }
+}
+
 export const test = base.extend({
-  page: async ({ page }, run) => {
+  /** The camera works out where each house is either way. */
+  paintCamera: [false, { option: true }],
+  page: async ({ page, paintCamera }, run) => {
+    if (!paintCamera) {
+      await page.addInitScript(skipCanvasPainting);
+    }
     const errors = [];
     page.on(
       'console',
@@ -33,6 +56,29 @@ export function holdBoatStill(page, conditions = {}) {
   });
   return page.addInitScript(saved => localStorage.setItem('helm', saved), helm);
 }
+
+/** Waits until no word has changed, and no control has moved a point, for several frames. */
+export const untilStill = page =>
+  page.evaluate(async selector => {
+    const look = () => ({
+      words: document.querySelector('main').textContent,
+      places: [...document.querySelectorAll(selector)].flatMap(control => {
+        const { x, y } = control.getBoundingClientRect();
+        return [x, y];
+      }),
+    });
+    let before = look();
+    for (let frames = 0; frames < 10; frames++) {
+      await new Promise(requestAnimationFrame);
+      const now = look();
+      if (
+        now.words !== before.words ||
+        now.places.some((at, index) => Math.abs(at - before.places[index]) > 1)
+      ) {
+        [before, frames] = [now, 0];
+      }
+    }
+  }, CONTROLS);
 
 export async function atHelm(page, steer) {
   await press(page, 'Helm');
