@@ -16,7 +16,7 @@ import { sketchWater } from './sim/lake';
 import { startSimulation, currentPose } from './simulation';
 import './workbench.css';
 
-const { properties } = parseCatalog(catalogText);
+const { properties, shoreline } = parseCatalog(catalogText);
 const water = sketchWater(properties);
 const phone = fakePhone(
   catalogText,
@@ -25,7 +25,7 @@ const phone = fakePhone(
 
 const devices: Devices = {
   ...phone.devices,
-  MapView: sketchMap(water, phone.map),
+  MapView: sketchMap(shoreline, phone.map),
   permissions: {
     ...phone.permissions,
     request: () =>

@@ -142,12 +142,3 @@ div.sketch-map {
   z-index: 0;
   color: #0b1b24;
 }
-.puck {
-  width: 14px;
-  height: 14px;
-  border: 3px solid #fff;
-  border-radius: 50%;
-  background: #1f6feb;
-  box-shadow: 0 0 0 8px #1f6feb44;
-  pointer-events: none;
-}

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isAtLake } from '../src/services/isAtLake';
+import { palette } from '../src/theme';
 import {
   drawn,
   happen,
@@ -62,8 +64,30 @@ describe('imagery', () => {
     await happen(() => phone.online.set(true));
     expect(drawn('base')).toEqual(['standard']);
     await happen(() => phone.online.set(false));
+    expect(drawn('base')).toEqual(['standard']);
+    await tap('Satellite', 'radio');
     expect(drawn('base')).toEqual(['grey']);
     expect(screen.queryByText(TOAST)).toBeNull();
+  });
+
+  test('a failure leaves cached imagery in place', async () => {
+    const phone = await openMap();
+    await openTab('About');
+    phone.map.server.set('refusing');
+    await openTab('Map');
+    expect(screen.getByText(TOAST)).toBeOnTheScreen();
+    expect(drawn('base')).toEqual(['standard']);
+  });
+
+  test('the light clock has a dark backing over it', async () => {
+    const usual = useSafeAreaInsets.getMockImplementation();
+    useSafeAreaInsets.mockImplementation(() => ({ ...usual(), top: 59 }));
+    await openMap();
+    useSafeAreaInsets.mockImplementation(usual);
+    expect(screen.getByTestId('status-bar-backing')).toHaveStyle({
+      height: 59,
+      backgroundColor: palette.floating,
+    });
   });
 
   test('behind the Spotter the map is gone and asks for nothing, and it comes back where it was', async () => {
@@ -79,6 +103,51 @@ describe('imagery', () => {
 
     await openTab('Map');
     expect(viewpoint()).toMatchObject(HOME);
+  });
+});
+
+describe('a filter change', () => {
+  const INLAND = rental('inland', 150, 4000, { lakefront: false });
+  const SHORE = rental('shore', 0, 500);
+
+  async function lookAt(place) {
+    const phone = await launch(phoneWith(catalogWith([INLAND, SHORE])));
+    await openTab('Map');
+    await locate(phone, place);
+    await tap('Locate me');
+    return phone;
+  }
+
+  async function chooseLakefront() {
+    await tap('Filters');
+    await tap('Lakefront only', 'switch');
+    await tap(/^Show 1 /);
+  }
+
+  test('that leaves no match in view brings the matches into view, once', async () => {
+    await lookAt(INLAND);
+    await chooseLakefront();
+    expect(viewpoint()).toMatchObject({ lat: SHORE.lat, lon: SHORE.lon });
+
+    await tap('Locate me');
+    await tap(/^Filters/);
+    await tap(/^Show 1 /);
+    expect(viewpoint()).toMatchObject({ lat: INLAND.lat, lon: INLAND.lon });
+  });
+
+  test('made on the Spotter does so too', async () => {
+    await lookAt(INLAND);
+    await openTab('Spotter');
+    await chooseLakefront();
+    await openTab('Map');
+    expect(viewpoint()).toMatchObject({ lat: SHORE.lat, lon: SHORE.lon });
+  });
+
+  test('that leaves a match in view moves nothing', async () => {
+    const nearby = placeAt(90, 200, SHORE);
+    await lookAt(nearby);
+    await chooseLakefront();
+    expect(viewpoint()).toMatchObject(nearby);
   });
 });
 
@@ -135,6 +204,17 @@ describe('sheets', () => {
     expect(screen.getByTestId('details')).not.toHaveTextContent(
       /View on agency site/,
     );
+  });
+
+  test.each([
+    ['details', 'a'],
+    ['list', 'unit1'],
+  ])('a pin is marked while its %s sheet is open', async (_, id) => {
+    const phone = await openMap();
+    await tapPin(id);
+    expect(drawn('selected')).toEqual([id]);
+    await happen(() => phone.backButton.press());
+    expect(drawn('selected')).toEqual([]);
   });
 
   test('a title stays text, and only a web link gets a button', async () => {

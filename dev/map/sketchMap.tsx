@@ -1,11 +1,5 @@
-/** The stand-in map: MapLibre over the sketched lake, with no network. */
-import {
-  Map as LibreMap,
-  Marker,
-  setWorkerUrl,
-  type GeoJSONSource,
-  type MapMouseEvent,
-} from 'maplibre-gl';
+/** The stand-in map: MapLibre over the catalog's shoreline, with no network. */
+import { Map as LibreMap, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {
@@ -18,12 +12,11 @@ import {
 import { BLANK_STYLE } from '../../src/components/map/blankStyle';
 import { DIGIT_IMAGES } from '../../src/components/map/digitImages';
 import { MAP_MOVE_MS } from '../../src/constants/map';
-import { closestTapped } from '../../src/services/map/pins';
 import { TOUCH_TARGET } from '../../src/theme';
-import type { MapViewProps, Viewpoint } from '../../src/types/map';
+import type { Shoreline } from '../../src/types/catalog';
+import type { MapViewProps } from '../../src/types/map';
 import type { FakePhone } from '../../test/fakes/phone';
-import type { Pool } from '../sim/lake';
-import { outline, sketchStyle } from './sketchStyle';
+import { sketchStyle } from './sketchStyle';
 
 declare global {
   interface Window {
@@ -42,53 +35,32 @@ const digits = Promise.all(
   }),
 );
 
-const fly = (map: LibreMap | undefined, { lat, lon, zoom }: Viewpoint) =>
-  map?.flyTo({ center: [lon, lat], zoom, duration: MAP_MOVE_MS });
-
 export function sketchMap(
-  water: readonly Pool[],
+  shoreline: Shoreline | undefined,
   { useBase }: FakePhone['map'],
 ) {
-  const shapes = { water: outline(water, 0), shore: outline(water, 260) };
-
   return function SketchMap(props: MapViewProps) {
-    const { ref, pins, userPlace } = props;
+    const { ref, pins, puck, selection } = props;
     const base = useBase(props);
     const container = useRef<HTMLDivElement>(null);
     const [start] = useState(props.start);
     const [map, setMap] = useState<LibreMap>();
-    useImperativeHandle(
-      ref,
-      () => ({ goTo: viewpoint => fly(map, viewpoint) }),
-      [map],
-    );
+    useImperativeHandle(ref, () => ({
+      goTo: ({ lat, lon, zoom }) =>
+        map?.flyTo({ center: [lon, lat], zoom, duration: MAP_MOVE_MS }),
+    }));
 
     const onMove = useEffectEvent(props.onMove);
     const onClick = useEffectEvent(
-      async ({ target, point: { x, y }, lngLat }: MapMouseEvent) => {
+      ({ target, point: { x, y }, lngLat }: MapMouseEvent) => {
         const reach = TOUCH_TARGET / 2;
-        const features = target.queryRenderedFeatures(
-          [
+        const features = target
+          .queryRenderedFeatures([
             [x - reach, y - reach],
             [x + reach, y + reach],
-          ],
-          { layers: ['pins'] },
-        );
-        const tapped = closestTapped(features, {
-          lat: lngLat.lat,
-          lon: lngLat.lng,
-        });
-        const source = target.getSource<GeoJSONSource>('pins');
-        if (tapped?.pinId) {
-          props.onPinPress(tapped.pinId);
-        } else if (tapped && source) {
-          fly(target, {
-            ...tapped,
-            zoom: await source.getClusterExpansionZoom(
-              tapped.feature.properties?.cluster_id,
-            ),
-          });
-        }
+          ])
+          .filter(({ source }) => source === 'pins');
+        props.onTap({ features, lat: lngLat.lat, lon: lngLat.lng });
       },
     );
 
@@ -125,20 +97,8 @@ export function sketchMap(
     }, [start]);
 
     useEffect(() => {
-      map?.setStyle(sketchStyle(base, shapes, pins));
-    }, [map, base, pins]);
-
-    useEffect(() => {
-      if (map && userPlace) {
-        const element = Object.assign(document.createElement('div'), {
-          className: 'puck',
-        });
-        const puck = new Marker({ element }).setLngLat(userPlace).addTo(map);
-        return () => {
-          puck.remove();
-        };
-      }
-    }, [map, userPlace]);
+      map?.setStyle(sketchStyle(base, shoreline, { pins, puck, selection }));
+    }, [map, base, pins, puck, selection]);
 
     return (
       <div

@@ -1,42 +1,36 @@
-/** The stand-in map's style: the sketched lake under the app's own pin layers. */
-import type { FeatureCollection } from 'geojson';
+/** The stand-in map's style: the catalog's shoreline under the app's own layers. */
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
-import { stepFrom } from '../../scripts/lib/plane';
 import { BLANK_STYLE } from '../../src/components/map/blankStyle';
-import { CIRCLE_PAINT, DIGIT_LAYERS } from '../../src/components/map/pinLayers';
-import { LAKE_CENTER } from '../../src/constants/lake';
+import {
+  DIGIT_LAYERS,
+  PIN_LAYERS,
+  PUCK_LAYERS,
+  SELECTION_LAYERS,
+  type CircleLayerSpec,
+} from '../../src/components/map/layers';
 import { CLUSTER_MAX_ZOOM, CLUSTER_RADIUS } from '../../src/constants/map';
-import { fromPlane } from '../../src/services/geometry';
-import type { Pins } from '../../src/types/map';
+import type { Shoreline } from '../../src/types/catalog';
+import type { MapViewProps } from '../../src/types/map';
 import type { MapStyle } from '../../src/types/settings';
-import type { Pool } from '../sim/lake';
 
 const LOOKS = {
-  standard: { land: '#d5e6c4', shore: '#efeadb', water: '#8cc8ec' },
-  satellite: { land: '#22391f', shore: '#44552f', water: '#0f2b3a' },
+  standard: { land: '#d5e6c4', water: '#8cc8ec' },
+  satellite: { land: '#22391f', water: '#0f2b3a' },
 };
 
-export function outline(
-  water: readonly Pool[],
-  marginM: number,
-): FeatureCollection {
-  const ring = (pool: Pool) =>
-    Array.from({ length: 37 }, (_, step) => {
-      const { lat, lon } = fromPlane(
-        LAKE_CENTER,
-        stepFrom(pool, step * 10, pool.radius + marginM),
-      );
-      return [lon, lat];
-    });
-  return {
-    type: 'FeatureCollection',
-    features: water.map(pool => ({
-      type: 'Feature',
-      properties: {},
-      geometry: { type: 'Polygon', coordinates: [ring(pool)] },
-    })),
-  };
-}
+const imageryLayers = (imagery: MapStyle) => [
+  {
+    id: 'land',
+    type: 'background',
+    paint: { 'background-color': LOOKS[imagery].land },
+  },
+  {
+    id: 'water',
+    type: 'fill',
+    source: 'water',
+    paint: { 'fill-color': LOOKS[imagery].water },
+  },
+];
 
 const inKebabCase = (properties: object) =>
   Object.fromEntries(
@@ -46,38 +40,48 @@ const inKebabCase = (properties: object) =>
     ]),
   );
 
+const APP_LAYERS: { id: string }[] = [];
+
+function addCircleLayers(source: string, layers: CircleLayerSpec[]) {
+  for (const { below, paint, ...rest } of layers) {
+    const layer = {
+      ...rest,
+      type: 'circle',
+      source,
+      paint: inKebabCase(paint),
+    };
+    const at = below
+      ? APP_LAYERS.findIndex(({ id }) => id === below)
+      : APP_LAYERS.length;
+    APP_LAYERS.splice(at, 0, layer);
+  }
+}
+
+addCircleLayers('pins', PIN_LAYERS);
+APP_LAYERS.push(
+  ...DIGIT_LAYERS.map(layer => ({
+    ...layer,
+    type: 'symbol',
+    source: 'pins',
+    layout: inKebabCase(layer.layout),
+  })),
+);
+addCircleLayers('puck', PUCK_LAYERS);
+addCircleLayers('selection', SELECTION_LAYERS);
+
 export function sketchStyle(
   base: MapStyle | 'grey',
-  shapes: Record<'shore' | 'water', FeatureCollection>,
-  pins: Pins,
+  shoreline: Shoreline | undefined,
+  { pins, puck, selection }: Pick<MapViewProps, 'pins' | 'puck' | 'selection'>,
 ): StyleSpecification {
-  const look = base !== 'grey' && LOOKS[base];
-  const ground = look
-    ? [
-        {
-          id: 'land',
-          type: 'background',
-          paint: { 'background-color': look.land },
-        },
-        {
-          id: 'shore',
-          type: 'fill',
-          source: 'shore',
-          paint: { 'fill-color': look.shore },
-        },
-        {
-          id: 'water',
-          type: 'fill',
-          source: 'water',
-          paint: { 'fill-color': look.water },
-        },
-      ]
-    : BLANK_STYLE.layers;
   return {
     version: 8,
     sources: {
-      shore: { type: 'geojson', data: shapes.shore },
-      water: { type: 'geojson', data: shapes.water },
+      water: {
+        type: 'geojson',
+        data: shoreline ?? { type: 'FeatureCollection', features: [] },
+      },
+      puck: { type: 'geojson', data: puck },
       pins: {
         type: 'geojson',
         data: pins,
@@ -85,21 +89,11 @@ export function sketchStyle(
         clusterRadius: CLUSTER_RADIUS,
         clusterMaxZoom: CLUSTER_MAX_ZOOM,
       },
+      selection: { type: 'geojson', data: selection },
     },
     layers: [
-      ...ground,
-      {
-        id: 'pins',
-        type: 'circle',
-        source: 'pins',
-        paint: inKebabCase(CIRCLE_PAINT),
-      },
-      ...DIGIT_LAYERS.map(layer => ({
-        ...layer,
-        type: 'symbol',
-        source: 'pins',
-        layout: inKebabCase(layer.layout),
-      })),
+      ...(base === 'grey' ? BLANK_STYLE.layers : imageryLayers(base)),
+      ...APP_LAYERS,
     ] as LayerSpecification[],
   };
 }

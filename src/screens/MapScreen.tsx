@@ -1,4 +1,5 @@
 /** The Map tab. The map itself exists only while it shows, so it asks for nothing behind the Spotter. */
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Banner from '../components/common/Banner';
@@ -14,13 +15,16 @@ import useImagery from '../hooks/map/useImagery';
 import useIsShowing from '../hooks/common/useIsShowing';
 import useCurrentPlace from '../hooks/common/useCurrentPlace';
 import useLayoutSize from '../hooks/common/useLayoutSize';
+import useLocateMe from '../hooks/map/useLocateMe';
 import useMapCamera from '../hooks/map/useMapCamera';
 import usePermissions from '../hooks/common/usePermissions';
 import usePins from '../hooks/map/usePins';
 import usePrefs from '../hooks/common/usePrefs';
+import { buildPuck } from '../services/map/pins';
+import { wholeLake } from '../services/map/viewpoints';
 import { useAppSelector } from '../store/hooks';
 import { selectCatalog } from '../store/selectors';
-import { space } from '../theme';
+import { palette, space } from '../theme';
 
 /** Mapbox's logo and attribution button lie along the bottom, and must stay uncovered. */
 const ATTRIBUTION_HEIGHT = 48;
@@ -33,24 +37,38 @@ export default function MapScreen() {
   const showing = useIsShowing();
   const [size, onLayout] = useLayoutSize();
   const userPlace = useCurrentPlace(showing);
-  const camera = useMapCamera(size, userPlace, showing);
+  const puck = useMemo(() => buildPuck(userPlace), [userPlace]);
+  const camera = useMapCamera(size);
+  const [locating, setLocating] = useLocateMe(camera, userPlace, showing);
   const imagery = useImagery(mapStyle, showing);
-  const pins = usePins();
+  const pins = usePins(camera);
   const filters = useFilters();
+  const statusBarHeight = useSafeAreaInsets().top;
+
+  function showLake() {
+    setLocating(false);
+    if (size) {
+      camera.goTo(wholeLake(size));
+    }
+  }
 
   return (
     <View testID="map-screen" onLayout={onLayout} style={styles.screen}>
-      {showing && camera.start && (
+      {showing && camera.viewpoint.current && (
         <MapView
           ref={camera.map}
-          start={camera.start}
+          start={camera.viewpoint.current}
           onMove={camera.onMove}
-          userPlace={userPlace}
+          puck={puck}
           {...imagery}
           {...pins}
         />
       )}
-      <View style={[styles.controls, { marginTop: useSafeAreaInsets().top }]}>
+      <View
+        testID="status-bar-backing"
+        style={[styles.statusBar, { height: statusBarHeight }]}
+      />
+      <View style={styles.controls}>
         <View style={[styles.row, styles.top]}>
           <StyleSwitch
             value={mapStyle}
@@ -75,15 +93,15 @@ export default function MapScreen() {
               label="Show the whole lake"
               icon="waves"
               text={null}
-              onPress={camera.showLake}
+              onPress={showLake}
             />
             {canLocate && (
               <Chip
                 label="Locate me"
                 icon="crosshairs-gps"
                 text={null}
-                active={camera.locating}
-                onPress={camera.locate}
+                active={locating}
+                onPress={() => setLocating(true)}
               />
             )}
           </View>
@@ -95,6 +113,8 @@ export default function MapScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // The clock is always light, and the Standard map is too.
+  statusBar: { backgroundColor: palette.floating },
   controls: {
     flex: 1,
     gap: space.sm,

@@ -1,5 +1,5 @@
 /** The app's own interface to a map. */
-import type { FeatureCollection, Point } from 'geojson';
+import type { Feature, FeatureCollection, Point } from 'geojson';
 import type { Ref } from 'react';
 import type { LatLon } from './geo';
 import type { MapStyle } from './settings';
@@ -11,6 +11,7 @@ interface PinFacts {
   sharing: number;
 }
 
+export type Points = FeatureCollection<Point>;
 export type Pins = FeatureCollection<Point, PinFacts>;
 
 export interface Viewpoint extends LatLon {
@@ -21,18 +22,26 @@ export interface MapHandle {
   goTo(viewpoint: Viewpoint): void;
 }
 
+export interface MapTap extends LatLon {
+  /** The pins and clusters within a finger's reach, topmost first. */
+  features: readonly Feature[];
+}
+
 export interface MapViewProps {
   ref: Ref<MapHandle>;
   /** Drawn at once, over grey until the imagery has loaded. */
   pins: Pins;
-  /** The imagery to load, or null to stay grey and ask for nothing. */
-  imagery: MapStyle | null;
+  /** The pin whose sheet is open, if any. */
+  selection: Pins;
+  /** The user's position, if it is known. */
+  puck: Points;
+  imagery: MapStyle;
+  /** When it changes, imagery that has not loaded is asked for again. */
+  attempt: number;
   /** Read once, when the map mounts. */
   start: Viewpoint;
-  /** Never set without location permission. */
-  userPlace: LatLon | null;
   onMove: (viewpoint: Viewpoint) => void;
-  onPinPress: (id: string) => void;
-  /** Can come many times for one cause. */
+  onTap: (tap: MapTap) => void;
+  /** Some imagery failed or hung. Whatever has loaded stays. It can come many times for one cause. */
   onImageryFailure: () => void;
 }

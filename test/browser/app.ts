@@ -98,7 +98,7 @@ export async function drawnOnMap(page) {
   );
   return page.evaluate(() =>
     window.sketchedMap
-      .queryRenderedFeatures({ layers: ['pins'] })
+      .queryRenderedFeatures({ layers: ['pins', 'discs'] })
       .map(({ properties, geometry, layer }) => ({
         ...properties,
         ...window.sketchedMap.project(geometry.coordinates),

@@ -1,8 +1,8 @@
-import { Camera, LocationPuck, MapView } from '@rnmapbox/maps';
+import { Camera, MapView, type MapState } from '@rnmapbox/maps';
 import {
-  useCallback,
   useEffect,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -10,9 +10,10 @@ import { StyleSheet, View } from 'react-native';
 import { BLANK_STYLE } from '../../components/map/blankStyle';
 import { MAP_MOVE_MS } from '../../constants/map';
 import type { MapViewProps, Viewpoint } from '../../types/map';
-import PinSource from './PinSource';
+import Sources from './Sources';
 import { startMapbox } from './startMapbox';
 import useImageryStyle from './useImageryStyle';
+import useTileTimeout from './useTileTimeout';
 
 const BLANK_JSON = JSON.stringify(BLANK_STYLE);
 
@@ -21,71 +22,86 @@ const toStop = ({ lat, lon, zoom }: Viewpoint) => ({
   zoomLevel: zoom,
 });
 
-export default function MapboxMap({
-  ref,
-  pins,
-  start,
-  userPlace,
-  onMove,
-  onPinPress,
-  ...imagery
-}: MapViewProps) {
+/** Android reports a camera on the equator before it has taken ours. */
+const isStartupCamera = (lat: number) => Math.abs(lat) < 1e-6;
+
+export default function MapboxMap({ ref, ...props }: MapViewProps) {
+  const { start, attempt, onMove, onImageryFailure } = props;
   const [started, setStarted] = useState(false);
   const [firstStop] = useState(() => toStop(start));
   const camera = useRef<Camera>(null);
-  const style = useImageryStyle(imagery);
+  const { preloadUrl, shownUrl, onPreloaded, onShown } = useImageryStyle(props);
+  const { expectTiles, tilesArrived } = useTileTimeout(onImageryFailure);
 
-  const goTo = useCallback((viewpoint: Viewpoint) => {
-    camera.current?.setCamera({
-      ...toStop(viewpoint),
-      animationMode: 'flyTo',
-      animationDuration: MAP_MOVE_MS,
-    });
-  }, []);
-  useImperativeHandle(ref, () => ({ goTo }), [goTo]);
+  useImperativeHandle(ref, () => ({
+    goTo: viewpoint =>
+      camera.current?.setCamera({
+        ...toStop(viewpoint),
+        animationMode: 'flyTo',
+        animationDuration: MAP_MOVE_MS,
+      }),
+  }));
 
   useEffect(() => {
     startMapbox().then(() => setStarted(true));
   }, []);
+
+  // The library makes a native call whenever a listener changes.
+  const listeners = useMemo(() => {
+    function reportMove({ properties: { center, zoom } }: MapState) {
+      const [lon = 0, lat = 0] = center;
+      if (!isStartupCamera(lat)) {
+        onMove({ lat, lon, zoom });
+      }
+    }
+    return {
+      onDidFinishLoadingStyle() {
+        onShown();
+        expectTiles();
+      },
+      onCameraChanged(state: MapState) {
+        reportMove(state);
+        expectTiles();
+      },
+      // Android can drop a move's last camera event.
+      onMapIdle(state: MapState) {
+        reportMove(state);
+        tilesArrived();
+      },
+    };
+  }, [onMove, onShown, expectTiles, tilesArrived]);
 
   if (!started) {
     return null;
   }
   return (
     <View style={StyleSheet.absoluteFill}>
-      {style.scoutUrl !== undefined && (
-        <View aria-hidden style={styles.scout}>
+      {preloadUrl !== undefined && (
+        <View aria-hidden style={styles.preloader}>
           <MapView
-            key={style.scoutUrl}
+            key={`${preloadUrl} ${attempt}`}
             style={styles.map}
-            styleURL={style.scoutUrl}
-            // Android's default surface would ignore the scout's opacity.
+            styleURL={preloadUrl}
+            // Android's default surface would ignore the opacity.
             surfaceView={false}
-            onDidFinishLoadingStyle={style.onScouted}
-            onMapLoadingError={style.onError}
+            onDidFinishLoadingStyle={onPreloaded}
+            onMapLoadingError={onImageryFailure}
           />
         </View>
       )}
       <MapView
         style={styles.map}
-        styleURL={style.shownUrl}
-        styleJSON={style.shownUrl ? undefined : BLANK_JSON}
+        styleURL={shownUrl}
+        styleJSON={shownUrl ? undefined : BLANK_JSON}
         projection="mercator"
         pitchEnabled={false}
         rotateEnabled={false}
         scaleBarEnabled={false}
-        onDidFinishLoadingMap={style.onLoaded}
-        onMapLoadingError={style.onError}
-        onCameraChanged={({
-          properties: {
-            center: [lon = 0, lat = 0],
-            zoom,
-          },
-        }) => onMove({ lat, lon, zoom })}
+        onMapLoadingError={onImageryFailure}
+        {...listeners}
       >
         <Camera ref={camera} defaultSettings={firstStop} />
-        <PinSource pins={pins} onPinPress={onPinPress} goTo={goTo} />
-        {userPlace && <LocationPuck />}
+        <Sources {...props} />
       </MapView>
     </View>
   );
@@ -93,7 +109,7 @@ export default function MapboxMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  scout: {
+  preloader: {
     position: 'absolute',
     width: 64,
     height: 64,

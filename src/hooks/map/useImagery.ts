@@ -1,4 +1,4 @@
-/** Drops the map's imagery when it fails, and tries again when that could help. */
+/** Says when the map's imagery fails, and tries again when that could help. */
 import { useCallback, useEffect, useState } from 'react';
 import { useAppDispatch } from '../../store/hooks';
 import { toastSetOnce } from '../../store/overlaySlice';
@@ -8,26 +8,31 @@ import useSignal from '../common/useSignal';
 
 const RETRY_MS = 30_000;
 
-export default function useImagery(style: MapStyle, showing: boolean) {
+export default function useImagery(imagery: MapStyle, showing: boolean) {
   const devices = useDevices();
   const dispatch = useAppDispatch();
   const online = useSignal(devices.online);
   const [failed, setFailed] = useState(false);
+  const [attempt, setAttempt] = useState(0);
+  const retry = useCallback(() => setAttempt(last => last + 1), []);
 
-  // Even offline the imagery is tried once, since its tiles may be cached.
-  useEffect(() => () => setFailed(false), [online, style, showing]);
+  useEffect(() => () => setFailed(false), [attempt, imagery, showing]);
+
+  // This cleanup runs as the connection returns.
+  useEffect(() => (online ? undefined : retry), [online, retry]);
 
   useEffect(() => {
     if (showing && (failed || !online)) {
       dispatch(toastSetOnce('Offline – map imagery unavailable'));
     }
     if (failed && online) {
-      return devices.clock.after(RETRY_MS, () => setFailed(false));
+      return devices.clock.after(RETRY_MS, retry);
     }
-  }, [showing, failed, online, devices, dispatch]);
+  }, [showing, failed, online, devices, dispatch, retry]);
 
   return {
-    imagery: failed ? null : style,
+    imagery,
+    attempt,
     onImageryFailure: useCallback(() => setFailed(true), []),
   };
 }

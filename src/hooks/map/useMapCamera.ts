@@ -1,53 +1,41 @@
 /** Where the map looks. It outlives the map itself, in memory only. */
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { closeAround, wholeLake } from '../../services/map/viewpoints';
-import { useAppDispatch } from '../../store/hooks';
-import { toastSet } from '../../store/overlaySlice';
-import type { LatLon } from '../../types/geo';
+import { useCallback, useEffect, useRef } from 'react';
+import { bringIntoView, wholeLake } from '../../services/map/viewpoints';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsSheetOpen, selectMatches } from '../../store/selectors';
 import type { MapHandle, Viewpoint } from '../../types/map';
 import type { Size } from '../../types/placement';
-import useDevices from '../common/useDevices';
 
-const FIX_PATIENCE_MS = 10_000;
+export type MapCamera = ReturnType<typeof useMapCamera>;
 
-export default function useMapCamera(
-  size: Size | null,
-  userPlace: LatLon | null,
-  showing: boolean,
-) {
-  const { clock } = useDevices();
-  const dispatch = useAppDispatch();
+export default function useMapCamera(size: Size | null) {
+  const matches = useAppSelector(selectMatches);
+  const sheetOpen = useAppSelector(selectIsSheetOpen);
   const map = useRef<MapHandle>(null);
-  const lastSeen = useRef<Viewpoint>(null);
-  const [locating, setLocating] = useState(false);
+  const shownMatches = useRef(matches);
+  const viewpoint = useRef<Viewpoint>(null);
+  viewpoint.current ??= size && bringIntoView(matches, wholeLake(size), size);
 
-  useEffect(() => () => setLocating(false), [showing]);
+  const onMove = useCallback((next: Viewpoint) => {
+    viewpoint.current = next;
+  }, []);
 
+  const goTo = useCallback(
+    (next: Viewpoint) => (map.current ? map.current.goTo(next) : onMove(next)),
+    [onMove],
+  );
+
+  // Waiting for the sheet to close keeps the map still while filters are tried.
   useEffect(() => {
-    if (locating && userPlace) {
-      map.current?.goTo(closeAround(userPlace));
-      setLocating(false);
-    } else if (locating) {
-      return clock.after(FIX_PATIENCE_MS, () => {
-        dispatch(toastSet('No GPS position yet'));
-        setLocating(false);
-      });
-    }
-  }, [locating, userPlace, clock, dispatch]);
-
-  return {
-    map,
-    start: lastSeen.current ?? (size && wholeLake(size)),
-    onMove: useCallback((viewpoint: Viewpoint) => {
-      lastSeen.current = viewpoint;
-    }, []),
-    locating,
-    locate: () => setLocating(true),
-    showLake() {
-      setLocating(false);
-      if (size) {
-        map.current?.goTo(wholeLake(size));
+    if (!sheetOpen && matches !== shownMatches.current) {
+      shownMatches.current = matches;
+      const now = viewpoint.current;
+      const next = now && size && bringIntoView(matches, now, size);
+      if (next && next !== now) {
+        goTo(next);
       }
-    },
-  };
+    }
+  }, [matches, sheetOpen, size, goTo]);
+
+  return { map, viewpoint, onMove, goTo };
 }

@@ -1,10 +1,18 @@
-/** Rentals as map features, and back again from a tap. */
-import type { Feature } from 'geojson';
+/** Rentals and the user's position as map features. */
+import type { Feature, Point } from 'geojson';
 import type { Agency, Property } from '../../types/catalog';
 import type { LatLon } from '../../types/geo';
-import type { Pins } from '../../types/map';
-import { metersBetween } from '../geometry';
+import type { Pins, Points } from '../../types/map';
 import { groupByCoordinate } from '../groupByCoordinate';
+
+const pointAt = <Facts>(
+  { lat, lon }: LatLon,
+  properties: Facts,
+): Feature<Point, Facts> => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates: [lon, lat] },
+  properties,
+});
 
 export function buildPins(
   properties: readonly Property[],
@@ -13,29 +21,23 @@ export function buildPins(
   return {
     type: 'FeatureCollection',
     features: groupByCoordinate(properties).flatMap(units =>
-      units.map(unit => ({
-        type: 'Feature' as const,
-        geometry: { type: 'Point' as const, coordinates: [unit.lon, unit.lat] },
-        properties: {
+      units.map(unit =>
+        pointAt(unit, {
           id: unit.id,
           color: agencyOf(unit).color,
           sharing: units.length,
-        },
-      })),
+        }),
+      ),
     ),
   };
 }
 
-/** Of the features under a finger, the closest. It has no `pinId` when it is a cluster. */
-export function closestTapped(features: readonly Feature[], tap: LatLon) {
-  return features
-    .flatMap(feature => {
-      if (feature.geometry.type !== 'Point') {
-        return [];
-      }
-      const [lon = 0, lat = 0] = feature.geometry.coordinates;
-      const id: unknown = feature.properties?.id;
-      return [{ feature, lat, lon, pinId: typeof id === 'string' ? id : null }];
-    })
-    .sort((a, b) => metersBetween(a, tap) - metersBetween(b, tap))[0];
-}
+export const onlyPin = (pins: Pins, id: string | undefined): Pins => ({
+  ...pins,
+  features: pins.features.filter(({ properties }) => properties.id === id),
+});
+
+export const buildPuck = (place: LatLon | null): Points => ({
+  type: 'FeatureCollection',
+  features: place ? [pointAt(place, {})] : [],
+});
