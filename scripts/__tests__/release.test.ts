@@ -1,11 +1,22 @@
 import { catalogWith, rental } from '../../test/support/fixtures';
 import { releaseBlockers } from '../release/blockers';
 
-const READY = catalogWith([
-  rental('a', 0, 100, { listingUrl: 'https://example.com/a.example' }),
-]);
+const shoreline = { type: 'MultiPolygon', coordinates: [] };
+const NORTH = rental('a', 0, 100, {
+  listingUrl: 'https://example.com/a.example',
+});
+const withSouthLinks = (...links) => ({
+  ...catalogWith([
+    NORTH,
+    ...links.map((listingUrl, i) =>
+      rental(`s${i}`, 0, 100, { agencyId: 'south', listingUrl }),
+    ),
+  ]),
+  shoreline,
+});
+const READY = withSouthLinks(undefined, 'https://example.com/b');
 
-test('real listings and a public token are ready', () => {
+test('real listings, a real shoreline and a public token are ready', () => {
   expect(releaseBlockers(READY, 'pk.test')).toEqual([]);
 });
 
@@ -15,7 +26,19 @@ test.each([
     { ...READY, dataVersion: { sample: true } },
     'pk.test',
   ],
-  ['1 .example link', catalogWith([rental('a', 0, 100)]), 'pk.test'],
+  ['1 .example link', withSouthLinks('https://south.example/b'), 'pk.test'],
+  ['no real shoreline', { ...READY, shoreline: undefined }, 'pk.test'],
+  [
+    'no real shoreline',
+    { ...READY, shoreline: { ...shoreline, sketch: true } },
+    'pk.test',
+  ],
+  ['South Homes has no listings', withSouthLinks(), 'pk.test'],
+  [
+    'South Homes has no listing with a link',
+    withSouthLinks(undefined),
+    'pk.test',
+  ],
   ['missing or not valid', null, 'pk.test'],
   ['TOKEN is missing', READY, ''],
   ['A secret token', READY, 'sk.test'],
