@@ -1,4 +1,5 @@
-/** Builds the catalog from two spreadsheets. docs/data.md is its manual. */
+/** Builds the catalog from the agencies' spreadsheets and the shoreline. docs/data.md is its manual. */
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { countText } from '../src/services/wording';
 import { buildCatalog } from './importer/buildCatalog';
@@ -6,13 +7,12 @@ import { readCatalogFile, writeCatalogFile } from './importer/catalogFile';
 import { describeChanges } from './importer/describeChanges';
 import { runCommand } from './lib/command';
 import { asTyped, BUNDLED_CATALOG } from './lib/paths';
-import { readShoreline } from './shoreline/readShoreline';
 
 const USAGE =
-  'Usage: npm run data:import -- LISTINGS.csv --agencies AGENCIES.csv [--shoreline LAKE.geojson] [--out FILE] [--sample]';
+  'Usage: npm run data:import -- LISTINGS.csv... --agencies AGENCIES.csv [--shoreline LAKE.geojson] [--out FILE] [--sample]';
 
 runCommand(() => {
-  const { values, positionals } = parseArgs({
+  const { values, positionals: listingsFiles } = parseArgs({
     allowPositionals: true,
     options: {
       agencies: { type: 'string' },
@@ -26,42 +26,53 @@ runCommand(() => {
     console.log(USAGE);
     return;
   }
-  const [listings, ...extra] = positionals;
-  if (!listings || !values.agencies || extra.length > 0) {
+  const { agencies: agenciesFile, shoreline: shorelineFile, sample } = values;
+  if (listingsFiles.length === 0 || !agenciesFile) {
     throw new Error(USAGE);
   }
-  const listingsFile = asTyped(listings);
-  const agenciesFile = asTyped(values.agencies);
-  const out = asTyped(values.out);
-  if (out === listingsFile || out === agenciesFile) {
+  // So that messages can name each file as it was typed.
+  process.chdir(asTyped('.'));
+  const out = resolve(values.out);
+  if (
+    [...listingsFiles, agenciesFile, shorelineFile].some(
+      file => file && resolve(file) === out,
+    )
+  ) {
     throw new Error(`--out would overwrite ${values.out}. Name another file.`);
   }
 
-  const { catalog, errors, warnings } = buildCatalog({
-    listingsFile,
-    agenciesFile,
-    shoreline: values.shoreline
-      ? readShoreline(asTyped(values.shoreline)).shoreline
-      : undefined,
-    sample: values.sample,
-    today: new Date(),
-  });
+  const previous = readCatalogFile(out);
+  const { catalog, notes, warnings, errors, errorCount, inactiveCount } =
+    buildCatalog({
+      listingsFiles,
+      agenciesFile,
+      shorelineFile,
+      earlierShoreline: previous?.shoreline,
+      sample,
+      today: new Date(),
+    });
+  notes.forEach(note => console.log(note));
   warnings.forEach(warning => console.warn(warning));
   if (!catalog) {
     throw new Error(
-      `${errors.join('\n')}\n${countText(errors.length, 'error')}. The catalog was not changed.`,
+      `${errors.join('\n')}\n${countText(errorCount, 'error')}. The catalog was not changed.`,
     );
   }
 
-  const previous = readCatalogFile(out);
   writeCatalogFile(out, catalog);
+  const written = countText(
+    catalog.properties.length,
+    sample ? 'sample listing' : 'listing',
+  );
+  const leftOut =
+    inactiveCount > 0
+      ? `, and left out ${countText(inactiveCount, 'inactive listing')}`
+      : '';
   console.log(
     describeChanges('Agencies', previous?.agencies ?? [], catalog.agencies),
   );
   console.log(
     describeChanges('Listings', previous?.properties ?? [], catalog.properties),
   );
-  console.log(
-    `Wrote ${countText(catalog.properties.length, values.sample ? 'sample listing' : 'listing')} to ${out}`,
-  );
+  console.log(`Wrote ${written} to ${out}${leftOut}`);
 });

@@ -1,20 +1,20 @@
-import { metersBetween } from '../../src/services/geometry';
-import { BOAT, placeAt } from '../../test/support/fixtures';
-import { saved } from '../../test/support/spreadsheets';
+import { LAKE_CENTER } from '../../src/constants/lake';
+import { metersBetween, toPlane } from '../../src/services/geometry';
+import { BOAT } from '../../test/support/fixtures';
+import { ringAround, saved } from '../../test/support/spreadsheets';
 import { buildCatalog } from '../importer/buildCatalog';
 import { inProject } from '../lib/paths';
 import { seededRandom } from '../lib/random';
 import { inventListings } from '../sample/listings';
 import { readShoreline } from '../sample/shoreline';
+import { toPolygon } from '../shoreline/polygons';
+import { shoreDistanceOf } from '../shoreline/shoreDistance';
 
 test('around a round lake, invented houses stand on land and at their setback, the same every time', () => {
-  const ring = Array.from({ length: 361 }, (_, deg) =>
-    placeAt(deg % 360, 1000),
-  ).map(({ lat, lon }) => [lon, lat]);
   const shore = readShoreline(
     saved(
       'pond.geojson',
-      JSON.stringify({ type: 'Polygon', coordinates: [ring] }),
+      JSON.stringify({ type: 'Polygon', coordinates: [ringAround(1000)] }),
     ),
   );
   const listings = inventListings(100, shore, seededRandom(1));
@@ -27,9 +27,10 @@ test('around a round lake, invented houses stand on land and at their setback, t
   }
 });
 
-test('the sample spreadsheets import without a fault', () => {
+test('the sample imports without a fault, around one lake that fits its houses', () => {
   const outcome = buildCatalog({
-    listingsFile: inProject('data/sample/listings.csv'),
+    listingsFiles: [inProject('data/sample/listings.csv')],
+    shorelineFile: inProject('data/sample/shoreline.geojson'),
     agenciesFile: inProject('data/sample/agencies.csv'),
     sample: true,
     today: new Date(),
@@ -39,4 +40,13 @@ test('the sample spreadsheets import without a fault', () => {
     warnings: [],
     catalog: { dataVersion: { propertyCount: 1000, sample: true } },
   });
+
+  const { shoreline, properties } = outcome.catalog;
+  const shoreDistance = shoreDistanceOf(shoreline.coordinates.map(toPolygon));
+  const misplaced = properties.filter(house => {
+    const inlandM = shoreDistance(toPlane(LAKE_CENTER, house));
+    return house.lakefront ? inlandM < 15 || inlandM > 45 : inlandM < 65;
+  });
+  expect(shoreline.coordinates).toHaveLength(1);
+  expect(misplaced).toEqual([]);
 });

@@ -1,118 +1,134 @@
-/** From the two spreadsheets to a catalog, or to a list of all that is wrong with them. */
+/** From the spreadsheets and the shoreline to a catalog, or to all that is wrong with them. */
 import { createHash } from 'node:crypto';
-import { format } from 'date-fns';
-import {
-  agencySchema,
-  catalogSchema,
-  propertySchema,
-} from '../../src/services/catalog/schema';
-import type {
-  Agency,
-  Catalog,
-  Property,
-  Shoreline,
-} from '../../src/types/catalog';
-import { bare } from './cells';
-import { checkPlace } from './checkPlace';
-import { AGENCY_COLUMNS, LISTING_COLUMNS } from './columns';
-import { quoted, readRecords, type Entry } from './readRecords';
+import { catalogSchema } from '../../src/services/catalog/schema';
+import type { Catalog, Shoreline } from '../../src/types/catalog';
+import { groupsOf } from '../lib/lists';
+import { toPolygon } from '../shoreline/polygons';
+import { shoreDistanceOf } from '../shoreline/shoreDistance';
+import { readAgencies } from './agencies';
+import { isoDay } from './cells/date';
+import { checkFacts } from './checks/facts';
+import { checkCrowding, checkPlace } from './checks/place';
+import { checkRepeats } from './checks/repeats';
+import { chooseShoreline, type ShorelineSources } from './chooseShoreline';
+import { readListings, type Listing } from './readListings';
 import { Report } from './report';
 
-interface Sources {
-  listingsFile: string;
+interface Sources extends ShorelineSources {
+  listingsFiles: string[];
   agenciesFile: string;
-  shoreline?: Shoreline;
-  sample: boolean;
   today: Date;
 }
 
 interface Outcome {
   catalog: Catalog | null;
-  errors: string[];
+  /** How each file was read. */
+  notes: string[];
   warnings: string[];
+  errors: string[];
+  /** Before they were grouped. */
+  errorCount: number;
+  inactiveCount: number;
 }
 
-/** A listing may name its agency by id, name or short name. */
-function linkAgency(
-  { record, at }: Entry<Property>,
-  agencies: Partial<Agency>[],
-  report: Report,
-) {
-  const { agencyId: typed } = record;
-  if (!typed || agencies.some(({ id }) => id === typed)) {
-    return;
+function check(
+  listings: Listing[],
+  shoreline: Shoreline | undefined,
+  today: string,
+): void {
+  const shoreDistance =
+    shoreline && shoreDistanceOf(shoreline.coordinates.map(toPolygon));
+  for (const listing of listings) {
+    checkFacts(listing, today);
+    checkPlace(listing, shoreDistance);
   }
-  const [match, rival] = agencies.filter(({ id, name, shortName }) =>
-    [id, name, shortName].some(label => label && bare(label) === bare(typed)),
-  );
-  if (match && !rival) {
-    record.agencyId = match.id;
-  } else {
-    const cause = match ? 'fits more than one agency' : 'is an unknown agency';
-    report.error(
-      at('agencyId'),
-      `${quoted(typed)} ${cause}. Use one of ${agencies.map(({ id }) => id).join(', ')}`,
-    );
-  }
+  checkRepeats(listings);
+  checkCrowding(listings);
 }
 
-export function buildCatalog({
-  listingsFile,
-  agenciesFile,
-  shoreline,
-  sample,
-  today,
-}: Sources): Outcome {
-  const agencyReport = new Report(agenciesFile);
-  const report = new Report(listingsFile);
-  const agencies = readRecords<Agency>(
-    agencyReport,
-    AGENCY_COLUMNS,
-    agencySchema.shape,
-  ).map(({ record }) => record);
-  const listings = readRecords<Property>(
-    report,
-    LISTING_COLUMNS,
-    propertySchema.shape,
+/** The app needs ids that are unique across agencies, so a shared one gets its agency in front. */
+function withUniqueIds(properties: Listing['property'][]) {
+  const taken = new Set(properties.map(({ id }) => id));
+  const shared = new Set(
+    groupsOf(properties, ({ id }) => id)
+      .filter(({ length }) => length > 1)
+      .flat(),
   );
-  if (agencies.length === 0) {
-    throw new Error(`${agenciesFile} has no agencies.`);
+  return properties.map(property => {
+    let { id } = property;
+    if (!shared.has(property)) {
+      return property;
+    }
+    while (taken.has(id)) {
+      id = `${property.agencyId}/${id}`;
+    }
+    taken.add(id);
+    return { ...property, id };
+  });
+}
+
+const gapsIn = ({ agencies, properties, shoreline }: Catalog) => [
+  ...agencies
+    .filter(({ id }) => !properties.some(({ agencyId }) => agencyId === id))
+    .map(
+      ({ name }) =>
+        `warning: ${name} has no listings. An import replaces them all, so give every agency's file`,
+    ),
+  ...(shoreline
+    ? []
+    : [
+        'warning: there is no shoreline, so no coordinate was checked against the water. Give --shoreline',
+      ]),
+];
+
+export function buildCatalog(sources: Sources): Outcome {
+  const { shoreline, notes } = chooseShoreline(sources);
+  const agencyReport = new Report(sources.agenciesFile);
+  const agencies = readAgencies(agencyReport);
+  const listingReports = sources.listingsFiles.map(file => new Report(file));
+  const files = listingReports.map(report => readListings(report, agencies));
+  const listings = files.flatMap(file => file.listings);
+  const builtAt = isoDay(sources.today);
+  check(listings, shoreline, builtAt);
+
+  const reports = [agencyReport, ...listingReports];
+  const outcome = {
+    catalog: null,
+    notes: [...reports, { file: 'Shoreline', notes }]
+      .filter(source => source.notes.length > 0)
+      .map(source => [source.file, ...source.notes].join('\n  ')),
+    warnings: reports.flatMap(report => report.describe('warning')),
+    errors: reports.flatMap(report => report.describe('error')),
+    errorCount: reports.reduce((sum, report) => sum + report.count('error'), 0),
+    inactiveCount: files.reduce((sum, file) => sum + file.inactiveCount, 0),
+  };
+  if (outcome.errorCount > 0) {
+    return outcome;
   }
   if (listings.length === 0) {
-    throw new Error(`${listingsFile} has no listings.`);
+    throw new Error(
+      'Every listing is inactive, so the catalog would be empty.',
+    );
   }
 
-  for (const listing of listings) {
-    linkAgency(listing, agencies, report);
-    checkPlace(listing, report);
-  }
-
-  const errors = [agencyReport, report].flatMap(each => each.lines('error'));
-  const warnings = [agencyReport, report].flatMap(each =>
-    each.lines('warning'),
-  );
-  if (errors.length > 0) {
-    return { catalog: null, errors, warnings };
-  }
-  const properties = listings.map(({ record }) => record);
-  const version = createHash('sha256')
-    .update(JSON.stringify([agencies, properties, shoreline]))
-    .digest('hex')
-    .slice(0, 8);
-  const dataVersion = {
-    version,
-    builtAt: format(today, 'yyyy-MM-dd'),
-    propertyCount: properties.length,
-    sample,
+  const content = {
+    agencies,
+    properties: withUniqueIds(listings.map(({ property }) => property)),
+    shoreline,
   };
+  const dataVersion = {
+    version: createHash('sha256')
+      .update(JSON.stringify(Object.values(content)))
+      .digest('hex')
+      .slice(0, 8),
+    builtAt,
+    propertyCount: listings.length,
+    sample: sources.sample,
+  };
+  const catalog = catalogSchema.parse({ dataVersion, ...content });
   return {
-    catalog: catalogSchema.parse({
-      dataVersion,
-      agencies,
-      properties,
-      shoreline,
-    }),
-    errors,
-    warnings,
+    ...outcome,
+    catalog,
+    warnings: [...outcome.warnings, ...gapsIn(catalog)],
   };
 }

@@ -1,77 +1,187 @@
 /** Each file's columns: what else people call them, and how their cells are read. */
+import {
+  agencySchema,
+  propertySchema,
+} from '../../src/services/catalog/schema';
 import type { Agency, Property } from '../../src/types/catalog';
-import * as cell from './cells';
+import { latitude, longitude, type Coordinate } from './cells/coordinate';
+import { baths, bedrooms, guests, wholeNumber } from './cells/counts';
+import { dateColumn, isDate } from './cells/date';
+import { petPolicy } from './cells/petPolicy';
+import { lakefront, orCheckMarks, status, yesOrNo } from './cells/phrases';
+import type { CellReader } from './cells/reading';
+import { color, text, webPage, website } from './cells/text';
+import type { Columns } from './table/sheet';
 
-export interface Column {
-  read: cell.CellReader;
-  synonyms: string[];
-  optional?: true;
+export interface ListingFields extends Omit<Property, 'lat' | 'lon'> {
+  lat: Coordinate;
+  lon: Coordinate;
+  fullBaths: number;
+  threeQuarterBaths: number;
+  halfBaths: number;
+  status: 'active' | 'inactive';
+  active: boolean;
+  inactive: boolean;
 }
 
-const petPolicy = cell.phrases([
-  [
-    'allowed',
-    'Allowed, yes, y, true, pets allowed, dogs allowed, pet friendly, dog friendly, pets welcome, dogs welcome, pets ok, dogs ok, dogs only',
-  ],
-  [
-    'notAllowed',
-    'No pets, no, n, false, not allowed, no dogs, no pets allowed, no dogs allowed, pets not allowed, not pet friendly, not dog friendly',
-  ],
-  [
-    'onRequest',
-    'On request, by request, upon request, pets on request, by arrangement, pets by arrangement, pets considered, with approval, case by case, ask',
-  ],
-  ['unknown', 'Unknown, not listed, not stated, n/a'],
-]);
+const list = (words: string) => words.split(', ');
 
-const lakefront = cell.phrases([
-  [true, 'Yes, y, true, 1, lakefront, waterfront'],
-  [
-    false,
-    'No, n, false, 0, not lakefront, lake access, lake view, lake area, off lake',
-  ],
-]);
+/** Each pattern, with each of the words in place of its star. */
+const expand = (patterns: string, words: string) =>
+  list(patterns).flatMap(pattern =>
+    list(words).map(word => pattern.replace('*', word)),
+  );
 
-export const AGENCY_COLUMNS: Record<keyof Agency, Column> = {
-  id: { read: cell.text, synonyms: ['agency id', 'code'] },
-  name: { read: cell.text, synonyms: ['agency name', 'agency', 'full name'] },
+const ofListing = (words: string) =>
+  expand('listing *, property *, rental *, unit *, home *', words);
+
+export const countOf = (words: string) =>
+  expand(
+    '*, number of *, no of *, no *, num of *, num *, * count, * number, total *, * total',
+    words,
+  );
+
+const BATHS = 'baths, bath, bathrooms, bathroom, ba';
+
+const bathsOfSize = (sizes: string) =>
+  list(sizes)
+    .flatMap(size => expand(`${size} *, * ${size}`, BATHS))
+    .flatMap(countOf);
+
+const readsWith = (read: CellReader<unknown>) => (cell: string) =>
+  'value' in read(cell);
+
+export const AGENCY_COLUMNS: Columns<Agency> = {
+  id: { read: text, headings: [['agency id'], ['code']] },
+  name: { read: text, headings: [list('agency name, agency, full name')] },
   shortName: {
-    read: cell.text,
-    synonyms: ['short', 'abbreviation'],
-    optional: true,
+    read: text,
+    headings: [list('short, abbreviation')],
+    mayBeEmpty: true,
   },
-  color: { read: cell.color, synonyms: ['colour', 'hex', 'pin color'] },
-  websiteUrl: { read: cell.link, synonyms: ['website', 'url', 'site', 'link'] },
+  color: {
+    read: color,
+    headings: [list('colour, hex, pin color')],
+    rule: agencySchema.shape.color,
+    recognize: cell => /^#?[\dA-F]{3,6}$/i.test(cell),
+  },
+  websiteUrl: {
+    read: website,
+    headings: [list('website, url, site, link')],
+    recognize: readsWith(website),
+  },
 };
 
-export const LISTING_COLUMNS: Record<keyof Property, Column> = {
-  id: { read: cell.text, synonyms: ['listing id', 'property id'] },
-  agencyId: { read: cell.text, synonyms: ['agency', 'agency name'] },
-  title: {
-    read: cell.text,
-    synonyms: ['name', 'headline', 'property', 'property name', 'listing name'],
+export const LISTING_COLUMNS: Columns<ListingFields> = {
+  id: {
+    read: text,
+    headings: [
+      list('listing id, property id'),
+      ofListing('id, code'),
+      expand('listing *, property *', 'number, no'),
+    ],
   },
-  lat: { read: cell.degrees('N', 'S'), synonyms: ['latitude'] },
-  lon: { read: cell.degrees('E', 'W'), synonyms: ['longitude', 'long', 'lng'] },
-  bedrooms: { read: cell.bedrooms, synonyms: ['beds', 'br', 'bedroom'] },
-  baths: { read: cell.baths, synonyms: ['bathrooms', 'ba', 'bath'] },
+  agencyId: {
+    read: text,
+    headings: [
+      list('agency, agency name'),
+      list('rental agency, rental company, management company'),
+    ],
+  },
+  title: {
+    read: text,
+    headings: [ofListing('title, name'), list('name, headline, property')],
+  },
+  lat: {
+    read: latitude,
+    headings: [['latitude'], expand('gps *, property *', 'lat, latitude')],
+    recognize: readsWith(latitude),
+  },
+  lon: {
+    read: longitude,
+    headings: [
+      list('longitude, long, lng'),
+      expand('gps *, property *', 'lon, long, lng, longitude'),
+    ],
+  },
+  bedrooms: {
+    read: bedrooms,
+    headings: [countOf('bedrooms, bedroom, bdrms, br, brs')],
+    rule: propertySchema.shape.bedrooms,
+  },
+  baths: {
+    read: baths,
+    headings: [countOf(BATHS), ['bathrooms text']],
+    rule: propertySchema.shape.baths,
+  },
+  fullBaths: { read: wholeNumber, headings: [bathsOfSize('full')] },
+  threeQuarterBaths: {
+    read: wholeNumber,
+    headings: [bathsOfSize('three quarter, 3/4')],
+    mayBeEmpty: true,
+  },
+  halfBaths: {
+    read: wholeNumber,
+    headings: [
+      [
+        ...bathsOfSize('half, 1/2, partial'),
+        ...countOf('powder rooms, powder room, half'),
+      ],
+    ],
+    mayBeEmpty: true,
+  },
   sleeps: {
-    read: cell.wholeNumber,
-    synonyms: ['guests', 'max guests', 'occupancy', 'max occupancy'],
+    read: guests,
+    headings: [
+      [
+        'accommodates',
+        ...expand('max *, maximum *, * max', 'guests, occupancy, sleeps'),
+      ],
+      [...countOf('guests'), ...list('occupancy, capacity, person capacity')],
+    ],
+    rule: propertySchema.shape.sleeps,
   },
   petPolicy: {
-    read: petPolicy,
-    synonyms: ['pets', 'pets allowed', 'pet friendly'],
-    optional: true,
+    readerFor: orCheckMarks(petPolicy, 'allowed', 'unknown'),
+    headings: [
+      list('pets, pets allowed, pet friendly, allows pets, pets ok'),
+      list('dogs, dogs allowed, dog friendly'),
+    ],
+    mayBeEmpty: true,
   },
-  lakefront: { read: lakefront, synonyms: ['waterfront'] },
+  lakefront: {
+    readerFor: orCheckMarks(lakefront, true, false),
+    headings: [['is lakefront'], list('waterfront, is waterfront')],
+    recognize: readsWith(lakefront),
+  },
   listingUrl: {
-    read: cell.link,
-    synonyms: ['url', 'link', 'listing link'],
-    optional: true,
+    read: webPage,
+    headings: [
+      ofListing('url, link, page'),
+      list('url, link'),
+      list('web page, website'),
+    ],
+    mayBeEmpty: true,
+    recognize: readsWith(webPage),
   },
   sourceUpdated: {
-    read: cell.date,
-    synonyms: ['updated', 'last updated', 'date updated'],
+    readerFor: dateColumn,
+    headings: ['updated, update', 'modified, scraped'].map(words =>
+      expand('*, last *, date *, * date, last * date, * at, * on', words),
+    ),
+    recognize: isDate,
+  },
+  status: {
+    read: status,
+    headings: [ofListing('status'), list('current status, active status')],
+  },
+  active: {
+    readerFor: orCheckMarks(yesOrNo, true, false),
+    headings: [list('is active, is listed, is published')],
+  },
+  inactive: {
+    readerFor: orCheckMarks(yesOrNo, true, false),
+    headings: [expand('*, is *', 'inactive, archived, deleted, delisted')],
+    mayBeEmpty: true,
   },
 };

@@ -1,3 +1,5 @@
+import { firstFew } from '../lib/lists';
+
 const MOST_IDS_SHOWN = 20;
 
 type Records = readonly { id: string }[];
@@ -22,10 +24,12 @@ export function describeChanges(
   const counts = changes.map(([verb, records]) => `${records.length} ${verb}`);
   const details = changes
     .filter(([, records]) => records.length > 0)
-    .map(([verb, records]) => {
-      const ids = records.slice(0, MOST_IDS_SHOWN).map(({ id }) => id);
-      const rest = records.length - ids.length;
-      return `  ${verb}: ${ids.join(', ')}${rest ? ` and ${rest} more` : ''}`;
-    });
+    .map(
+      ([verb, records]) =>
+        `  ${verb}: ${firstFew(
+          records.map(({ id }) => id),
+          MOST_IDS_SHOWN,
+        )}`,
+    );
   return [`${label}: ${counts.join(', ')}`, ...details].join('\n');
 }

@@ -3,6 +3,13 @@ import { metersBetween } from '../../src/services/geometry';
 import { isAtLake } from '../../src/services/isAtLake';
 import type { LatLon } from '../../src/types/geo';
 
+const isInDegrees = ({ lat, lon }: LatLon) =>
+  Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+
+/** Any two numbers may be given, and one that is a full turn out does not count as near. */
+export const isFarPlace = (place: LatLon) =>
+  !isInDegrees(place) || !isAtLake(place);
+
 const signedRight = ({ lat, lon }: LatLon) => ({
   lat: Math.abs(lat),
   lon: -Math.abs(lon),
@@ -25,11 +32,17 @@ function likelySlip(place: LatLon): string {
 }
 
 /** How far from the lake a place is, and the slip that is likely to have put it there. */
-export function describeFarPlace(place: LatLon): string {
+export function describeFarPlace(place: LatLon) {
   const shown = `${place.lat}, ${place.lon}`;
-  if (Math.abs(place.lat) > 360 || Math.abs(place.lon) > 360) {
-    return `${shown} is not in degrees. Export it as WGS 84 (EPSG:4326)`;
+  if (!isInDegrees(place)) {
+    return {
+      subject: shown,
+      cause: 'is not in degrees. Export it as WGS 84 (EPSG:4326)',
+    };
   }
   const km = (metersBetween(place, LAKE_CENTER) / 1000).toFixed(1);
-  return `${shown} is ${km} km from the lake, more than ${LAKE_AREA_RADIUS_M / 1000} km${likelySlip(place)}`;
+  return {
+    subject: `${shown} (${km} km away)`,
+    cause: `is more than ${LAKE_AREA_RADIUS_M / 1000} km from the lake${likelySlip(place)}`,
+  };
 }

@@ -24,14 +24,16 @@ export function lotFinder(shore: Shoreline, random: Random) {
   return function findLot(lakefront: boolean): LatLon {
     const [nearest, farthest] = SETBACK_M[lakefront ? 'lakefront' : 'inland'];
     for (let tries = 0; tries < MOST_TRIES; tries++) {
-      const post = random.pick(shore.posts);
+      const edgePoint = random.pick(shore.edgePoints);
       const lot = stepFrom(
-        post,
+        edgePoint,
         random.between(0, 360),
         random.between(nearest, farthest),
       );
       if (
-        random.chance(gap(post, preview) < BUSY_WITHIN_M ? 1 : QUIET_SHARE) &&
+        random.chance(
+          gap(edgePoint, preview) < BUSY_WITHIN_M ? 1 : QUIET_SHARE,
+        ) &&
         taken.every(other => gap(other, lot) >= LOT_WIDTH_M) &&
         !shore.isWater(lot) &&
         shore.metersToWater(lot) >= nearest

@@ -47,7 +47,7 @@ export function readGeoJson(file: string): Shape[] {
   } catch (error) {
     const cause =
       error instanceof SyntaxError
-        ? 'It is another format, or is cut short'
+        ? error.message
         : 'Every object needs a "type", and every point two numbers';
     throw new Error(`${file} is not GeoJSON. ${cause}.`);
   }

@@ -1,10 +1,9 @@
 /** Picks the lake out of a GeoJSON file, checks that it is this lake, and simplifies it. */
 import { LAKE_CENTER, PREVIEW_POINT } from '../../src/constants/lake';
 import { toPlane } from '../../src/services/geometry';
-import { isAtLake } from '../../src/services/isAtLake';
 import { countText } from '../../src/services/wording';
 import type { Shoreline } from '../../src/types/catalog';
-import { describeFarPlace } from '../lib/farPlace';
+import { describeFarPlace, isFarPlace } from '../lib/farPlace';
 import { gap } from '../lib/plane';
 import {
   areaM2,
@@ -79,9 +78,15 @@ function findLake(shapes: Shape[]): Part[] {
   if (!main) {
     return [];
   }
+  // A park or a boathouse may adjoin the lake too.
   const lake = withAdjoining(
     [main],
-    parts.filter(part => part !== main),
+    parts.filter(
+      part =>
+        part !== main &&
+        part.properties.name === main.properties.name &&
+        areaM2(part.polygon) > M2_PER_ACRE,
+    ),
   );
   return parts.filter(part => lake.includes(part));
 }
@@ -91,11 +96,12 @@ export function readShoreline(file: string) {
     new Error(`${file} is not Deep Creek Lake: ${cause}.`);
 
   const shapes = readGeoJson(file);
-  const nearby = shapes.filter(shape => placesOf(shape).every(isAtLake));
+  const nearby = shapes.filter(shape => !placesOf(shape).some(isFarPlace));
   if (nearby.length === 0) {
-    const far = shapes.flatMap(placesOf).find(place => !isAtLake(place));
-    throw far
-      ? notThisLake(`its point ${describeFarPlace(far)}`)
+    const far = shapes.flatMap(placesOf).find(isFarPlace);
+    const fault = far && describeFarPlace(far);
+    throw fault
+      ? notThisLake(`its point ${fault.subject} ${fault.cause}`)
       : new Error(
           `${file} holds no Polygon or MultiPolygon. Export the water as an area, not as lines.`,
         );
