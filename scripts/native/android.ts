@@ -1,9 +1,14 @@
-/** Whether everything that the Android project names is there. */
+/** Whether the Android project has everything that it names, and the settings that its libraries need. */
 import { existsSync } from 'node:fs';
 import { inProject } from '../lib/paths';
 import { pathsUnder, readText, readXml } from './files';
 
 const MAIN = 'android/app/src/main';
+
+const REQUIRED_SETTINGS = [
+  'android.builtInKotlin=false',
+  'android.newDsl=false',
+];
 
 export function androidProblems(): string[] {
   const files = pathsUnder(MAIN);
@@ -32,7 +37,14 @@ export function androidProblems(): string[] {
       ([, ...parts]) => !existsSync(inProject('android/app', ...parts)),
     ),
   ];
-  return missing.map(
-    ([named]) => `The Android project names ${named}, which does not exist.`,
-  );
+  const settings = readText('android/gradle.properties').split(/\r?\n/);
+  return [
+    ...missing.map(
+      ([named]) => `The Android project names ${named}, which does not exist.`,
+    ),
+    ...REQUIRED_SETTINGS.filter(line => !settings.includes(line)).map(
+      line =>
+        `The libraries do not build without ${line} in gradle.properties.`,
+    ),
+  ];
 }
