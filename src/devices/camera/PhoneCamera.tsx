@@ -10,7 +10,7 @@ import type { CameraProps } from '../../types/devices';
 import { opticsOf } from './lens';
 
 /** A phone with no back camera raises no error: its picture just never starts. */
-const START_PATIENCE_MS = 5000;
+const START_TIMEOUT_MS = 5000;
 
 function PhoneCamera({ onPicture, onFailure }: CameraProps) {
   const device = useCameraDevice('back');
@@ -19,7 +19,7 @@ function PhoneCamera({ onPicture, onFailure }: CameraProps) {
 
   useEffect(() => {
     if (!started) {
-      const timer = setTimeout(onFailure, START_PATIENCE_MS);
+      const timer = setTimeout(onFailure, START_TIMEOUT_MS);
       return () => clearTimeout(timer);
     }
   }, [started, onFailure]);
