@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import ErrorBoundary from './components/common/ErrorBoundary';
+import TouchGuard from './components/common/TouchGuard';
 import { DevicesContext } from './hooks/common/useDevices';
 import Root from './navigation/Root';
 import { shareLocation } from './services/shareLocation';
@@ -26,9 +27,11 @@ export default function App({ devices }: { devices: Devices }) {
       <SafeAreaProvider>
         <DevicesContext value={shared}>
           <Provider store={store}>
-            <ErrorBoundary onRetry={() => store.dispatch(overlaysCleared())}>
-              <Root />
-            </ErrorBoundary>
+            <TouchGuard clock={devices.clock}>
+              <ErrorBoundary onRetry={() => store.dispatch(overlaysCleared())}>
+                <Root />
+              </ErrorBoundary>
+            </TouchGuard>
           </Provider>
         </DevicesContext>
       </SafeAreaProvider>

@@ -1,5 +1,4 @@
 /** Chooses between loading, a fault, the welcome and the tabs. */
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Panel from '../components/common/Panel';
 import Toast from '../components/common/Toast';
@@ -40,17 +39,15 @@ export default function Root() {
   }
   return (
     <>
-      <BottomSheetModalProvider>
-        <View
-          accessibilityElementsHidden={sheetOpen}
-          importantForAccessibility={sheetOpen ? 'no-hide-descendants' : 'auto'}
-          collapsable={false}
-          style={styles.fill}
-        >
-          {onboardingDone ? <Tabs /> : <WelcomeScreen />}
-        </View>
-        <Sheets />
-      </BottomSheetModalProvider>
+      <View
+        accessibilityElementsHidden={sheetOpen}
+        importantForAccessibility={sheetOpen ? 'no-hide-descendants' : 'auto'}
+        collapsable={false}
+        style={styles.fill}
+      >
+        {onboardingDone ? <Tabs /> : <WelcomeScreen />}
+      </View>
+      <Sheets />
       {toast !== null && <Toast message={toast} />}
     </>
   );

@@ -7,6 +7,8 @@ interface Sheets {
   detailId: string | null;
 }
 
+export type SheetName = keyof Sheets;
+
 /** How the rentals in the sheets looked from the Spotter, when they were chosen there. */
 export interface SpotterView {
   preview: boolean;
@@ -53,7 +55,7 @@ export const overlaySlice = createSlice({
         state.detailId = ids[0] ?? null;
       }
     },
-    sheetClosed: (state, { payload: sheet }: PayloadAction<keyof Sheets>) => ({
+    sheetClosed: (state, { payload: sheet }: PayloadAction<SheetName>) => ({
       ...state,
       [sheet]: initialState[sheet],
     }),

@@ -8,6 +8,7 @@ import {
 } from '../services/filters';
 import { buildPins } from '../services/map/pins';
 import type { Property } from '../types/catalog';
+import type { SheetName } from './overlaySlice';
 
 function known<T>(value: T | null | undefined, name: string): T {
   if (!value) {
@@ -23,10 +24,13 @@ function finder<T extends { id: string }>(records: readonly T[]) {
 
 export const selectPrefs = (state: AppState) => state.settings.prefs;
 
-export const selectIsSheetOpen = ({ overlay }: AppState) =>
-  overlay.filtersOpen ||
-  overlay.listedIds !== null ||
-  overlay.detailId !== null;
+const TOP_SHEET_FIRST: SheetName[] = ['detailId', 'listedIds', 'filtersOpen'];
+
+export const selectTopSheet = ({ overlay }: AppState) =>
+  TOP_SHEET_FIRST.find(name => overlay[name]);
+
+export const selectIsSheetOpen = (state: AppState) =>
+  selectTopSheet(state) !== undefined;
 
 /** The rental whose details are open. */
 export const selectDetailId = (state: AppState) => state.overlay.detailId;

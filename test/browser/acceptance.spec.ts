@@ -13,6 +13,7 @@ import {
   rentalsOnMap,
   test,
   untilStill,
+  untilTouchable,
 } from './app';
 
 const { agencies, properties, dataVersion } = catalog;
@@ -106,7 +107,7 @@ test('4. Marker detail', async ({ page }) => {
   );
   await expect(sheet).toContainText(PET_POLICY_TEXT[petPolicy]);
 
-  await sheet.hover();
+  await untilTouchable(page);
   await page.mouse.click(195, 200);
   await expect(sheet).toBeHidden();
 });

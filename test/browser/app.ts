@@ -37,13 +37,22 @@ export const test = base.extend({
   },
 });
 
-export const press = (scope, name, role = 'button') =>
-  scope.getByRole(role, { name, exact: true }).click();
+/** The app takes no touches just after a button's tap, or while a sheet slides. */
+export const untilTouchable = page =>
+  expect
+    .poll(() => page.getByTestId('touch-guard').count(), { intervals: [50] })
+    .toBe(0);
+
+export async function press(page, name, role = 'button') {
+  await untilTouchable(page);
+  await page.getByRole(role, { name, exact: true }).click();
+}
 
 export async function openSpotter(page) {
   await page.goto('/');
   await press(page, 'Allow camera & location');
   await expect(page.getByTestId(/^pill-/).first()).toBeVisible();
+  await untilTouchable(page);
 }
 
 /** Call it first. The boat lies on glass, so every run sees the same pills. */
@@ -118,9 +127,13 @@ export async function rentalsOnMap(page) {
 }
 
 /** Pills never hold still, so this does not wait for one to. */
-export const pressMoving = target => target.click({ force: true });
+export async function pressMoving(target) {
+  await untilTouchable(target.page());
+  await target.click({ force: true });
+}
 
 export async function drag(page, [fromX, fromY], [toX, toY]) {
+  await untilTouchable(page);
   await page.mouse.move(fromX, fromY);
   await page.mouse.down();
   await page.mouse.move(toX, toY, { steps: 12 });

@@ -65,5 +65,6 @@ export function fakeBackButton() {
       };
     },
     press: () => [...listeners].pop()?.(),
+    isIntercepted: () => listeners.size > 0,
   };
 }

@@ -134,3 +134,9 @@ export const drawn = kind =>
   screen
     .queryAllByTestId(new RegExp(`^${kind}-`), { includeHiddenElements: true })
     .map(view => view.props.testID.slice(kind.length + 1));
+
+/** The mounted sheets, from the bottom up. */
+export const openSheets = () =>
+  screen
+    .queryAllByTestId(/^(filters|rental-list|details)$/)
+    .map(view => view.props.testID);

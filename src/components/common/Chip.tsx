@@ -12,6 +12,8 @@ interface ChipProps extends Action {
   text?: string | null;
   active?: boolean;
   role?: 'switch' | 'radio';
+  /** A button that is meant to be tapped in quick succession. */
+  repeatable?: boolean;
 }
 
 export default function Chip({
@@ -21,13 +23,15 @@ export default function Chip({
   text = label,
   active,
   role,
+  repeatable,
 }: ChipProps) {
   const color = active ? 'onAction' : 'text';
   return (
     <Tappable
       label={label}
       onPress={onPress}
-      role={role ?? 'button'}
+      role={role}
+      repeatable={repeatable}
       aria-checked={role && active}
       style={[
         styles.chip,

@@ -1,5 +1,5 @@
 /** The Filters sheet's content. Every change applies at once. */
-import { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 import type { EmptyReason } from '../../services/filters';
 import { countText } from '../../services/wording';
@@ -23,6 +23,7 @@ interface FilterFormProps {
   emptyReason: EmptyReason | null;
   onChange: (changes: Partial<FilterSettings>) => void;
   onReset: () => void;
+  onDone: () => void;
 }
 
 const THUMB_LABELS = { low: 'Fewest bedrooms', high: 'Most bedrooms' };
@@ -35,8 +36,8 @@ export default function FilterForm({
   emptyReason,
   onChange,
   onReset,
+  onDone,
 }: FilterFormProps) {
-  const { close } = useBottomSheet();
   const chosen = values.agencyIds ?? agencies.map(({ id }) => id);
   const range = {
     low: values.minBedrooms,
@@ -110,7 +111,7 @@ export default function FilterForm({
         <Button label="Reset" outlined onPress={onReset} />
         <Button
           label={`Show ${countText(matchCount, 'property', 'properties')}`}
-          onPress={close}
+          onPress={onDone}
           style={styles.show}
         />
       </View>

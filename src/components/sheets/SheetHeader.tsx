@@ -1,14 +1,15 @@
-import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
-import useBackButton from '../../hooks/common/useBackButton';
 import { corner, palette, space } from '../../theme';
 import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 import Type from '../common/Type';
 
-export default function SheetHeader({ title }: { title: string }) {
-  const { close } = useBottomSheet();
-  useBackButton(close);
+interface SheetHeaderProps {
+  title: string;
+  onClose: () => void;
+}
+
+export default function SheetHeader({ title, onClose }: SheetHeaderProps) {
   return (
     <View>
       <View style={styles.grip} />
@@ -21,7 +22,7 @@ export default function SheetHeader({ title }: { title: string }) {
         >
           {title}
         </Type>
-        <Tappable label={`Close ${title}`} onPress={close}>
+        <Tappable label={`Close ${title}`} onPress={onClose}>
           <Icon name="close" size={22} color="textSoft" />
         </Tappable>
       </View>

@@ -29,12 +29,14 @@ export default function AlignCard({
           label="Move markers left"
           icon="chevron-left"
           text={null}
+          repeatable
           onPress={() => shiftMarkers(-NUDGE_DEG)}
         />
         <Chip
           label="Move markers right"
           icon="chevron-right"
           text={null}
+          repeatable
           onPress={() => shiftMarkers(NUDGE_DEG)}
         />
         <View style={styles.grow} />
