@@ -159,5 +159,5 @@ const ring = (gap: number, width: number, color: string) => ({
 /** A light ring on a dark one shows over any imagery. */
 export const SELECTION_LAYERS: CircleLayerSpec[] = [
   { id: 'selection-edge', paint: ring(PIN_OUTLINE, 8, palette.page) },
-  { id: 'selection', paint: ring(PIN_OUTLINE + 2, 4, palette.action) },
+  { id: 'selection', paint: ring(PIN_OUTLINE + 2, 4, palette.text) },
 ];
