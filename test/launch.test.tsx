@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { CATALOG_FILE } from '../src/constants/catalog';
-import { launch, openTab, phoneWith, tap, tapPin } from './support/app';
+import { fakePhone } from './fakes/phone';
+import {
+  drawn,
+  happen,
+  launch,
+  openTab,
+  phoneWith,
+  tap,
+  tapPin,
+  wait,
+} from './support/app';
 import { catalogWith, rental } from './support/fixtures';
 
 const HOUSE = rental('a', 0, 200);
@@ -28,7 +38,48 @@ test.each([
   expect(screen.getByTestId('center-card')).toBeOnTheScreen();
 });
 
-test('a render error gives a screen with a retry', async () => {
+test('a catalog read that hangs gives the same screen', async () => {
+  const phone = phoneWith(LAKE);
+  phone.files.readBundled = () => new Promise(() => {});
+  await launch(phone);
+  await wait(15_000, 5000);
+  expect(
+    screen.getByText('The rental list could not be read'),
+  ).toBeOnTheScreen();
+});
+
+describe('while the permission check hangs', () => {
+  /** Gives the function that lets the check end, with what was true as it began. */
+  async function launchUnchecked(phone) {
+    const answers = { ...phone.permissions.current };
+    let finish;
+    jest
+      .spyOn(phone.permissions, 'check')
+      .mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
+    await launch(phone);
+    await wait(3000);
+    return () => finish(answers);
+  }
+
+  test('the app opens, and takes the answers when they come', async () => {
+    const finishCheck = await launchUnchecked(phoneWith(LAKE));
+    await openTab('Map');
+    expect(drawn('pin')).toEqual(['a']);
+    expect(screen.queryByLabelText('Locate me')).toBeNull();
+    await happen(finishCheck);
+    expect(screen.getByLabelText('Locate me')).toBeOnTheScreen();
+  });
+
+  test('what the user allows is not undone by the late answers', async () => {
+    const phone = fakePhone(JSON.stringify(LAKE));
+    const finishCheck = await launchUnchecked(phone);
+    await tap('Allow camera & location');
+    await happen(finishCheck);
+    expect(phone.camera.running()).toBe(1);
+  });
+});
+
+test('a Spotter that cannot render offers a retry, and leaves the Map in reach', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   const phone = phoneWith(LAKE);
   phone.devices.Camera = jest.fn(() => {
@@ -36,7 +87,10 @@ test('a render error gives a screen with a retry', async () => {
   });
   await launch(phone);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  await openTab('Map');
+  expect(drawn('pin')).toEqual(['a']);
 
+  await openTab('Spotter');
   phone.devices.Camera.mockImplementation(() => null);
   await tap('Try again');
   expect(screen.getByTestId('center-card')).toBeOnTheScreen();

@@ -3,7 +3,9 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ErrorBoundary from '../components/common/ErrorBoundary';
 import Icon from '../components/common/Icon';
 import AboutScreen from '../screens/AboutScreen';
 import MapScreen from '../screens/MapScreen';
@@ -45,11 +47,17 @@ function tabOptions(
   };
 }
 
+/** A tab that cannot render leaves the bar and the other tabs working. */
+function tabLayout({ children }: { children: ReactElement }) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
 export default function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Tab.Navigator
+        screenLayout={tabLayout}
         screenOptions={({ route }) => tabOptions(route.name, bottom)}
       >
         <Tab.Screen name="Spotter" component={SpotterScreen} />

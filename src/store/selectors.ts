@@ -7,6 +7,7 @@ import {
   type EmptyReason,
 } from '../services/filters';
 import { buildPins } from '../services/map/pins';
+import { filtersSchema, prefsSchema } from '../services/settings/schema';
 import type { Property } from '../types/catalog';
 import type { SheetName } from './overlaySlice';
 
@@ -22,7 +23,13 @@ function finder<T extends { id: string }>(records: readonly T[]) {
   return (id: string) => known(byId.get(id), id);
 }
 
-export const selectPrefs = (state: AppState) => state.settings.prefs;
+export const selectAreSettingsRead = (state: AppState) =>
+  state.settings._persist.rehydrated;
+
+export const selectPrefs = createSelector(
+  [(state: AppState) => state.settings.prefs],
+  fields => prefsSchema.parse(fields),
+);
 
 const TOP_SHEET_FIRST: SheetName[] = ['detailId', 'listedIds', 'filtersOpen'];
 
@@ -61,7 +68,7 @@ export const selectLimits = createSelector([selectCatalog], limitsOf);
 
 export const selectFilters = createSelector(
   [(state: AppState) => state.settings.filters, selectLimits],
-  fitFilters,
+  (fields, limits) => fitFilters(filtersSchema.parse(fields), limits),
 );
 
 export const selectMatches = createSelector(

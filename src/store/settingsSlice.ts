@@ -1,14 +1,16 @@
-/** Filters and preferences: all that the app ever stores. */
+/** Filters and preferences: all that the app ever stores. Read them through the selectors, which check each field. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS } from '../services/settings/schema';
+import type { SettingsFields } from '../services/settings/format';
 import type { AppPrefs, FilterSettings } from '../types/settings';
+
+const initialState: SettingsFields = { filters: {}, prefs: {} };
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: DEFAULT_SETTINGS,
+  initialState,
   reducers: {
-    filtersReplaced(state, { payload }: PayloadAction<FilterSettings>) {
-      state.filters = payload;
+    filtersChanged(state, { payload }: PayloadAction<Partial<FilterSettings>>) {
+      Object.assign(state.filters, payload);
     },
     prefsChanged(state, { payload }: PayloadAction<Partial<AppPrefs>>) {
       Object.assign(state.prefs, payload);
@@ -16,4 +18,4 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { filtersReplaced, prefsChanged } = settingsSlice.actions;
+export const { filtersChanged, prefsChanged } = settingsSlice.actions;

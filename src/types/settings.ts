@@ -4,8 +4,3 @@ import type { filtersSchema, prefsSchema } from '../services/settings/schema';
 export type FilterSettings = z.infer<typeof filtersSchema>;
 export type AppPrefs = z.infer<typeof prefsSchema>;
 export type MapStyle = AppPrefs['mapStyle'];
-
-export interface Settings {
-  filters: FilterSettings;
-  prefs: AppPrefs;
-}

@@ -3,7 +3,7 @@ import { Component, type ReactNode } from 'react';
 import Panel from './Panel';
 
 interface ErrorBoundaryProps {
-  onRetry: () => void;
+  onRetry?: () => void;
   children: ReactNode;
 }
 
@@ -15,7 +15,7 @@ export default class ErrorBoundary extends Component<ErrorBoundaryProps> {
   }
 
   retry = () => {
-    this.props.onRetry();
+    this.props.onRetry?.();
     this.setState({ failed: false });
   };
 

@@ -8,7 +8,7 @@ import {
   selectFilters,
   selectLimits,
 } from '../../store/selectors';
-import { filtersReplaced } from '../../store/settingsSlice';
+import { filtersChanged } from '../../store/settingsSlice';
 import type { FilterSettings } from '../../types/settings';
 import useDevices from './useDevices';
 
@@ -18,11 +18,12 @@ export default function useFilters() {
   const values = useAppSelector(selectFilters);
   const limits = useAppSelector(selectLimits);
 
+  /** Only the named fields change, since the others may not have been read yet. */
   function change(changes: Partial<FilterSettings>) {
+    const fitted = fitFilters({ ...values, ...changes }, limits);
+    const changed = Object.entries(fitted).filter(([name]) => name in changes);
     const updatedAt = new Date(clock.wallTime()).toISOString();
-    dispatch(
-      filtersReplaced(fitFilters({ ...values, ...changes, updatedAt }, limits)),
-    );
+    dispatch(filtersChanged({ ...Object.fromEntries(changed), updatedAt }));
   }
 
   return {

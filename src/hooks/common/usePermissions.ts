@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { permissionsLearned } from '../../store/launchSlice';
+import { permissionsAnswered } from '../../store/launchSlice';
 import { toastSet } from '../../store/overlaySlice';
 import useDevices from './useDevices';
 
@@ -18,7 +18,7 @@ export default function usePermissions() {
     request: () =>
       permissions
         .request()
-        .then(answers => dispatch(permissionsLearned(answers)), explain),
+        .then(answers => dispatch(permissionsAnswered(answers)), explain),
     openSettings: () => permissions.openSettings().catch(explain),
   };
 }

@@ -1,8 +1,5 @@
-/** The stored settings. A missing or corrupt field takes its default and spares the others. */
+/** The settings that this release knows. A missing or unreadable field takes its default and spares the others. */
 import { z } from 'zod';
-
-/** Raise it, and give the store a migration, whenever a field changes its meaning. */
-export const SETTINGS_VERSION = 1;
 
 const bedrooms = z.int().min(1);
 
@@ -28,18 +25,3 @@ export const DEFAULT_SETTINGS = {
   filters: filtersSchema.parse({}),
   prefs: prefsSchema.parse({}),
 };
-
-const settingsSchema = z.object({
-  filters: filtersSchema.catch(DEFAULT_SETTINGS.filters),
-  prefs: prefsSchema.catch(DEFAULT_SETTINGS.prefs),
-  _persist: z.object({ version: z.int() }).catch({ version: SETTINGS_VERSION }),
-});
-
-/** Null when the text holds no settings at all. */
-export function parseSettings(text: string | null) {
-  try {
-    return settingsSchema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return null;
-  }
-}
