@@ -93,6 +93,7 @@ export default function MapScreen() {
               label="Show the whole lake"
               icon="waves"
               text={null}
+              repeatable
               onPress={showLake}
             />
             {canLocate && (
@@ -100,6 +101,7 @@ export default function MapScreen() {
                 label="Locate me"
                 icon="crosshairs-gps"
                 text={null}
+                repeatable
                 active={locating}
                 onPress={() => setLocating(true)}
               />

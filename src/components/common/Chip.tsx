@@ -12,7 +12,7 @@ interface ChipProps extends Action {
   text?: string | null;
   active?: boolean;
   role?: 'switch' | 'radio';
-  /** A button that is meant to be tapped in quick succession. */
+  /** It takes every tap, and leaves the rest of the screen free at once. */
   repeatable?: boolean;
 }
 

@@ -15,6 +15,7 @@ export default function Legend({ agencies }: { agencies: Agency[] }) {
       <Tappable
         label="Agencies"
         aria-expanded={open}
+        repeatable
         onPress={() => setOpen(!open)}
         style={styles.toggle}
       >
