@@ -6,6 +6,7 @@ import { inProject } from './lib/paths';
 import { reactNative, scratchFolder } from './lib/tools';
 import { androidProblems } from './native/android';
 import { iosProblems } from './native/ios';
+import { versionProblems } from './native/version';
 
 function linkingProblems(): string[] {
   const linked: Record<string, { platforms: Record<string, unknown> }> =
@@ -20,5 +21,10 @@ function linkingProblems(): string[] {
 
 runCheck(() => {
   reactNative('codegen', '--outputPath', scratchFolder());
-  return [...iosProblems(), ...androidProblems(), ...linkingProblems()];
+  return [
+    ...iosProblems(),
+    ...androidProblems(),
+    ...versionProblems(),
+    ...linkingProblems(),
+  ];
 }, 'Both phone projects parse, their resources exist, and autolinking and codegen succeed.');

@@ -1,6 +1,7 @@
 /** Independence, data, privacy and credits. */
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { version } from '../../package.json';
 import FactCard from '../components/common/FactCard';
 import Type from '../components/common/Type';
 import { useAppSelector } from '../store/hooks';
@@ -9,7 +10,7 @@ import { space } from '../theme';
 import { aboutSections } from './aboutSections';
 
 export default function AboutScreen() {
-  const { dataVersion } = useAppSelector(selectCatalog);
+  const catalog = useAppSelector(selectCatalog);
   return (
     <ScrollView
       tabIndex={0}
@@ -23,8 +24,11 @@ export default function AboutScreen() {
         <Type kind="body" color="textSoft">
           Vacation rentals on Deep Creek Lake, Maryland
         </Type>
+        <Type kind="body" color="textFaint">
+          Version {version}
+        </Type>
       </View>
-      {Object.entries(aboutSections(dataVersion)).map(([heading, facts]) => (
+      {Object.entries(aboutSections(catalog)).map(([heading, facts]) => (
         <View key={heading} style={styles.section}>
           <Type kind="section" color="textFaint" role="heading">
             {heading}

@@ -15,12 +15,17 @@ const REAL_SOURCE: Message = {
   hint: 'Property details come from the agencies’ public listing pages. Current details, availability and booking are on each agency’s site.',
 };
 
+const SHORELINE_CREDIT: Message = {
+  icon: 'waves',
+  title: 'Shoreline',
+  hint: '© OpenStreetMap contributors, under the Open Database License (ODbL).',
+};
+
 export function aboutSections({
-  sample,
-  builtAt,
-  propertyCount,
-  version,
-}: Catalog['dataVersion']): Record<string, Message[]> {
+  dataVersion,
+  shoreline,
+}: Catalog): Record<string, Message[]> {
+  const { sample, builtAt, propertyCount, version } = dataVersion;
   return {
     Listings: [
       {
@@ -32,7 +37,7 @@ export function aboutSections({
       {
         icon: 'calendar-blank-outline',
         title: `Data as of ${dateText(builtAt)}`,
-        hint: `${countText(propertyCount, 'property', 'properties')}, version ${version}. New data comes with app updates.`,
+        hint: `${countText(propertyCount, 'property', 'properties')}, data version ${version}. New data comes with app updates.`,
       },
     ],
     Privacy: [
@@ -53,6 +58,7 @@ export function aboutSections({
         title: 'Map',
         hint: '© Mapbox. © OpenStreetMap contributors, under the Open Database License. Satellite imagery © Maxar.',
       },
+      ...(shoreline && !sample ? [SHORELINE_CREDIT] : []),
       {
         icon: 'format-font',
         title: 'Type and icons',
