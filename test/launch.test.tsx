@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { version } from '../package.json';
 import { CATALOG_FILE } from '../src/constants/catalog';
 import { fakePhone } from './fakes/phone';
 import {
@@ -11,10 +12,13 @@ import {
   tapPin,
   wait,
 } from './support/app';
-import { catalogWith, rental } from './support/fixtures';
+import { catalogWith, placeAt, rental } from './support/fixtures';
 
 const HOUSE = rental('a', 0, 200);
 const LAKE = catalogWith([HOUSE]);
+const POND = [0, 120, 240, 0]
+  .map(bearing => placeAt(bearing, 190))
+  .map(({ lon, lat }) => [lon, lat]);
 
 test.each([
   ['missing', undefined],
@@ -98,20 +102,37 @@ test('a Spotter that cannot render offers a retry, and leaves the Map in reach',
 });
 
 test.each([true, false])(
-  'with sample set to %s, all four places agree',
+  'with sample set to %s, every tab and sheet agrees',
   async sample => {
-    const saysSample = () =>
-      screen.queryByText('Sample listings, not real rentals') !== null;
-    await launch(
-      phoneWith({ ...LAKE, dataVersion: { ...LAKE.dataVersion, sample } }),
-    );
-    expect(saysSample()).toBe(sample);
-    await openTab('About');
-    expect(saysSample()).toBe(sample);
-    expect(screen.getByText('Data as of June 1, 2026')).toBeOnTheScreen();
-    await openTab('Map');
-    expect(saysSample()).toBe(sample);
+    const notes = () =>
+      screen.queryAllByText('Sample listings, not real rentals').length;
+    const condo = catalogWith([HOUSE, { ...HOUSE, id: 'b', title: 'Unit B' }]);
+    condo.dataVersion.sample = sample;
+    const each = sample ? 1 : 0;
+    await launch(phoneWith(condo));
+    for (const tab of ['Spotter', 'About', 'Map']) {
+      await openTab(tab);
+      expect(notes()).toBe(each);
+    }
     await tapPin('a');
-    expect(saysSample()).toBe(sample);
+    expect(notes()).toBe(each);
+    await tap(/^Unit B/);
+    expect(notes()).toBe(2 * each);
+  },
+);
+
+test.each([
+  [false, undefined],
+  [true, { type: 'MultiPolygon', coordinates: [[POND]] }],
+])(
+  'About gives the versions, and credits a shoreline: %s',
+  async (credited, shoreline) => {
+    await launch(phoneWith({ ...LAKE, shoreline }));
+    await openTab('About');
+    expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+    expect(screen.getByText('Data as of June 1, 2026')).toBeOnTheScreen();
+    expect(
+      screen.queryByText(/^© OpenStreetMap contributors.*ODbL/) !== null,
+    ).toBe(credited);
   },
 );

@@ -1,41 +1,38 @@
 /** The three sheets that both tabs share. The store alone decides which are open. */
+import { useMemo } from 'react';
 import FilterForm from '../components/sheets/FilterForm';
+import ListNotes from '../components/sheets/ListNotes';
 import RentalDetails from '../components/sheets/RentalDetails';
 import RentalList from '../components/sheets/RentalList';
 import Sheet, { type SheetControls } from '../components/sheets/Sheet';
 import useBackButton from '../hooks/common/useBackButton';
 import useFilters from '../hooks/common/useFilters';
 import useOpenRentals from '../hooks/common/useOpenRentals';
-import useDistances from '../hooks/sheets/useDistances';
+import useRentalFacts from '../hooks/sheets/useRentalFacts';
 import useSheet from '../hooks/sheets/useSheet';
 import useWebLink from '../hooks/sheets/useWebLink';
 import { countText } from '../services/wording';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { sheetClosed } from '../store/overlaySlice';
 import {
-  selectAgencyOf,
   selectCatalog,
-  selectIsSample,
   selectMatches,
-  selectPropertyFinder,
   selectTopSheet,
 } from '../store/selectors';
 
 function DetailSheet({ id, ...controls }: SheetControls & { id: string }) {
-  const property = useAppSelector(selectPropertyFinder)(id);
-  const agency = useAppSelector(selectAgencyOf)(property);
-  const sample = useAppSelector(selectIsSample);
-  const spotterView = useAppSelector(state => state.overlay.spotterView);
-  const distances = useDistances(spotterView?.preview ?? false);
+  const { find, agencyOf, sample, distances, isBehindShore } = useRentalFacts();
+  const property = find(id);
   const link = useWebLink(property.listingUrl);
   return (
     <Sheet title={property.title} {...controls}>
       <RentalDetails
         property={property}
-        agency={agency}
+        agency={agencyOf(property)}
         distance={
           distances && `${distances.to(property)} ${distances.originText}`
         }
+        behindShore={isBehindShore(property)}
         sample={sample}
         onOpenListing={link.open}
         linkProblem={link.problem}
@@ -45,17 +42,21 @@ function DetailSheet({ id, ...controls }: SheetControls & { id: string }) {
 }
 
 function ListSheet({ ids, ...controls }: SheetControls & { ids: string[] }) {
-  const properties = ids.map(useAppSelector(selectPropertyFinder));
-  const agencyOf = useAppSelector(selectAgencyOf);
-  const spotterView = useAppSelector(state => state.overlay.spotterView);
-  const distances = useDistances(spotterView?.preview ?? false);
+  const { spotterView, find, agencyOf, sample, distances, isBehindShore } =
+    useRentalFacts();
   const open = useOpenRentals();
+  const originText = spotterView?.preview ? distances?.originText : undefined;
+  const notes = useMemo(
+    () => <ListNotes originText={originText} sample={sample} />,
+    [originText, sample],
+  );
   return (
-    <Sheet title={countText(ids.length, 'rental')} {...controls}>
+    <Sheet title={countText(ids.length, 'rental')} notes={notes} {...controls}>
       <RentalList
-        properties={properties}
+        properties={ids.map(find)}
         agencyOf={agencyOf}
         distanceTo={distances?.to}
+        isBehindShore={isBehindShore}
         onChoose={property => open([property], spotterView)}
       />
     </Sheet>

@@ -1,9 +1,10 @@
-/** One rental in two lines, leading to its details. */
+/** One rental in brief, leading to its details. */
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { bedroomsText, spokenRental } from '../../services/wording';
 import { space } from '../../theme';
 import type { Agency, Property } from '../../types/catalog';
 import AgencyDot from './AgencyDot';
+import BehindShoreNote from './BehindShoreNote';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Type from './Type';
@@ -12,6 +13,7 @@ interface RentalRowProps {
   property: Property;
   agency: Agency;
   distance?: string;
+  behindShore?: boolean;
   onPress: () => void;
   onPressIn?: () => void;
   onPressOut?: () => void;
@@ -23,14 +25,16 @@ export default function RentalRow({
   property,
   agency,
   distance,
+  behindShore,
   overlay,
   style,
   ...presses
 }: RentalRowProps) {
   const text = { overlay, numberOfLines: overlay ? 1 : undefined };
+  const spoken = spokenRental(property, agency, distance);
   return (
     <Tappable
-      label={spokenRental(property, agency, distance)}
+      label={behindShore ? `${spoken}, behind the shore` : spoken}
       style={[styles.row, style]}
       {...presses}
     >
@@ -44,6 +48,7 @@ export default function RentalRow({
             {agency.name}
           </Type>
         </View>
+        {behindShore && <BehindShoreNote />}
       </View>
       <View style={styles.facts}>
         <Type kind="row" {...text}>
@@ -63,6 +68,6 @@ export default function RentalRow({
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingVertical: 10 },
   names: { flex: 1 },
-  agency: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  agency: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   facts: { alignItems: 'flex-end' },
 });

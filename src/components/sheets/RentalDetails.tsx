@@ -6,6 +6,7 @@ import { corner, palette, space } from '../../theme';
 import type { Agency, Property } from '../../types/catalog';
 import AgencyDot from '../common/AgencyDot';
 import Badge from '../common/Badge';
+import BehindShoreNote from '../common/BehindShoreNote';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 import SampleNote from '../common/SampleNote';
@@ -16,6 +17,7 @@ interface RentalDetailsProps {
   property: Property;
   agency: Agency;
   distance: string | null;
+  behindShore: boolean;
   sample: boolean;
   /** Absent when the rental has no usable link. */
   onOpenListing?: () => void;
@@ -44,6 +46,7 @@ export default function RentalDetails({
   property,
   agency,
   distance,
+  behindShore,
   sample,
   onOpenListing,
   linkProblem,
@@ -69,6 +72,7 @@ export default function RentalDetails({
             </Type>
           </View>
         )}
+        {behindShore && <BehindShoreNote />}
       </View>
       <View style={styles.figures}>
         <Figure value={bedrooms || 'Studio'} label="Bedrooms" />

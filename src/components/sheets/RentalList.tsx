@@ -10,6 +10,7 @@ interface RentalListProps {
   properties: Property[];
   agencyOf: (property: Property) => Agency;
   distanceTo?: (property: Property) => string;
+  isBehindShore: (property: Property) => boolean;
   onChoose: (property: Property) => void;
 }
 
@@ -17,6 +18,7 @@ export default function RentalList({
   properties,
   agencyOf,
   distanceTo,
+  isBehindShore,
   onChoose,
 }: RentalListProps) {
   return (
@@ -30,6 +32,7 @@ export default function RentalList({
           property={item}
           agency={agencyOf(item)}
           distance={distanceTo?.(item)}
+          behindShore={isBehindShore(item)}
           onPress={() => onChoose(item)}
           style={styles.row}
         />

@@ -31,6 +31,8 @@ export interface SheetControls {
 
 interface SheetProps extends SheetControls {
   title: string;
+  /** Stays under the title while the content scrolls. Keep it stable too. */
+  notes?: ReactNode;
   children: ReactNode;
 }
 
@@ -51,7 +53,13 @@ export function useSheetPadding() {
   };
 }
 
-export default function Sheet({ title, open, onClose, children }: SheetProps) {
+export default function Sheet({
+  title,
+  notes,
+  open,
+  onClose,
+  children,
+}: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const { block } = useTouchGuard();
   const [arrived, setArrived] = useState(false);
@@ -70,8 +78,8 @@ export default function Sheet({ title, open, onClose, children }: SheetProps) {
   }, [open]);
 
   const header = useCallback(
-    () => <SheetHeader title={title} onClose={onClose} />,
-    [title, onClose],
+    () => <SheetHeader title={title} notes={notes} onClose={onClose} />,
+    [title, notes, onClose],
   );
   const scrim = useCallback(
     (props: BottomSheetBackdropProps) => <Scrim {...props} onPress={onClose} />,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, palette, space } from '../../theme';
 import Icon from '../common/Icon';
@@ -6,10 +7,15 @@ import Type from '../common/Type';
 
 interface SheetHeaderProps {
   title: string;
+  notes?: ReactNode;
   onClose: () => void;
 }
 
-export default function SheetHeader({ title, onClose }: SheetHeaderProps) {
+export default function SheetHeader({
+  title,
+  notes,
+  onClose,
+}: SheetHeaderProps) {
   return (
     <View>
       <View style={styles.grip} />
@@ -26,6 +32,7 @@ export default function SheetHeader({ title, onClose }: SheetHeaderProps) {
           <Icon name="close" size={22} color="textSoft" />
         </Tappable>
       </View>
+      {notes}
     </View>
   );
 }
