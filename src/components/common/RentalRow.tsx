@@ -31,10 +31,9 @@ export default function RentalRow({
   ...presses
 }: RentalRowProps) {
   const text = { overlay, numberOfLines: overlay ? 1 : undefined };
-  const spoken = spokenRental(property, agency, distance);
   return (
     <Tappable
-      label={behindShore ? `${spoken}, behind the shore` : spoken}
+      label={spokenRental(property, agency, distance, behindShore)}
       style={[styles.row, style]}
       {...presses}
     >

@@ -1,5 +1,5 @@
 import { webLinkHost } from '../webLink';
-import { distanceText, headingText } from '../wording';
+import { distanceText, headingText, offsetText } from '../wording';
 
 test.each([
   [0, '0 ft'],
@@ -10,6 +10,21 @@ test.each([
   [5_000_000, '3,107 mi'],
 ])('%d m reads %s', (meters, text) => {
   expect(distanceText(meters)).toBe(text);
+});
+
+test.each([
+  [128, 20, '420 ft'],
+  [128, 65, '<0.2 mi'],
+  [966, 65, '0.6 mi'],
+  [966, 200, '~0.6 mi'],
+  [966, 2000, '<2 mi'],
+  [20_000, 2000, '~12 mi'],
+])('%d m from a position good to %d m reads %s', (meters, accuracyM, text) => {
+  expect(distanceText(meters, accuracyM)).toBe(text);
+});
+
+test('an offset that rounds to nothing has no sign', () => {
+  expect([-0.04, -0.5, 2].map(offsetText)).toEqual(['0.0°', '−0.5°', '+2.0°']);
 });
 
 test.each([
