@@ -12,20 +12,18 @@ import './fonts.css';
 import { setConditions } from './helm/conditions';
 import Helm from './helm/Helm';
 import { sketchMap } from './map/sketchMap';
-import { sketchWater } from './sim/lake';
-import { startSimulation, currentPose } from './simulation';
+import { picturedPose, startSimulation } from './simulation';
 import './workbench.css';
 
-const { properties, shoreline } = parseCatalog(catalogText);
-const water = sketchWater(properties);
+const catalog = parseCatalog(catalogText);
 const phone = fakePhone(
   catalogText,
-  <ShoreView scenery={buildScenery(properties, water)} getPose={currentPose} />,
+  <ShoreView scenery={buildScenery(catalog)} getPose={picturedPose} />,
 );
 
 const devices: Devices = {
   ...phone.devices,
-  MapView: sketchMap(shoreline, phone.map),
+  MapView: sketchMap(catalog.shoreline, phone.map),
   permissions: {
     ...phone.permissions,
     request: () =>

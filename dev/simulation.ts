@@ -3,20 +3,32 @@ import { seededRandom } from '../scripts/lib/random';
 import type { FakePhone } from '../test/fakes/phone';
 import { conditions } from './helm/conditions';
 import { followHand } from './helm/hand';
-import { Boat } from './sim/boat';
-import { SAMPLE_MS, Sensors } from './sim/sensors';
+import { Boat, type TruePose } from './sim/boat';
+import { cruiseFrom } from './sim/route';
+import { PICTURE_AGE_MS, SAMPLE_MS, Sensors } from './sim/sensors';
 
 const START_M = 1100;
+const STEP_MS = 2;
 
-const boat = new Boat(START_M);
+const boat = new Boat(cruiseFrom(START_M));
 const moveHand = followHand(boat);
-let sailedTo = Date.now();
+let sailedTo = performance.now();
+let pose = boat.sail(0, conditions.get());
+/** From the pose that the picture shows up to the present. */
+let recent: TruePose[] = [];
 
-export function currentPose() {
-  const ms = Date.now() - sailedTo;
-  sailedTo += ms;
-  moveHand(ms);
-  return boat.sail(ms, conditions.get());
+function currentPose(): TruePose {
+  for (; sailedTo + STEP_MS <= performance.now(); sailedTo += STEP_MS) {
+    recent = [...recent, pose].slice(-PICTURE_AGE_MS / STEP_MS);
+    moveHand(STEP_MS);
+    pose = boat.sail(STEP_MS, conditions.get());
+  }
+  return pose;
+}
+
+export function picturedPose(): TruePose {
+  const present = currentPose();
+  return recent[0] ?? present;
 }
 
 function applyHelm(phone: FakePhone): void {
@@ -42,18 +54,27 @@ export function startSimulation(phone: FakePhone): void {
   conditions.subscribe(() => applyHelm(phone));
 
   const sensors = new Sensors(seededRandom(1));
+  let compassBias = { deg: 0, atHeadingDeg: 0 };
   setInterval(() => {
     const now = conditions.get();
+    if (now.compassBiasDeg !== compassBias.deg) {
+      compassBias = {
+        deg: now.compassBiasDeg,
+        atHeadingDeg: currentPose().headingDeg,
+      };
+    }
     const compassNoiseDeg = (now.compassAccuracyDeg / 35) ** 2;
-    const { compass, fix } = sensors.sample(currentPose(), Date.now(), {
+    const { compass, fix } = sensors.sample(currentPose(), phone.clock.now(), {
       ...now,
       compassNoiseDeg,
+      compassBias,
     });
     if (!now.compassMissing) {
       phone.compass.emit(compass);
     }
     if (fix) {
-      phone.location.emit(fix);
+      const ageMs = phone.clock.now() - fix.takenAt;
+      phone.location.emit({ ...fix, takenAt: Date.now() - ageMs });
     }
   }, SAMPLE_MS);
 }

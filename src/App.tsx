@@ -7,29 +7,29 @@ import { Provider } from 'react-redux';
 import ErrorBoundary from './components/common/ErrorBoundary';
 import TouchGuard from './components/common/TouchGuard';
 import { DevicesContext } from './hooks/common/useDevices';
+import { GpsContext } from './hooks/common/useGps';
 import Root from './navigation/Root';
-import { shareLocation } from './services/shareLocation';
+import { shareGps } from './services/shareGps';
 import { openStore } from './store';
 import { overlaysCleared } from './store/overlaySlice';
 import { palette } from './theme';
 import type { Devices } from './types/devices';
 
 export default function App({ devices }: { devices: Devices }) {
-  const [shared] = useState(() => ({
-    ...devices,
-    location: shareLocation(devices.location),
-  }));
+  const [gps] = useState(() => shareGps(devices));
   const [store] = useState(() => openStore(devices));
 
   return (
     <GestureHandlerRootView style={styles.app}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
-        <DevicesContext value={shared}>
+        <DevicesContext value={devices}>
           <Provider store={store}>
             <TouchGuard clock={devices.clock}>
               <ErrorBoundary onRetry={() => store.dispatch(overlaysCleared())}>
-                <Root />
+                <GpsContext value={gps}>
+                  <Root />
+                </GpsContext>
               </ErrorBoundary>
             </TouchGuard>
           </Provider>

@@ -2,7 +2,9 @@ import { render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { DevicesContext } from '../src/hooks/common/useDevices';
+import { GpsContext } from '../src/hooks/common/useGps';
 import Sheets from '../src/screens/Sheets';
+import { shareGps } from '../src/services/shareGps';
 import { openStore } from '../src/store';
 import { loadCatalog } from '../src/store/launchSlice';
 import { rentalsChosen } from '../src/store/overlaySlice';
@@ -32,7 +34,9 @@ async function openListFromSpotter(spotterView) {
     <GestureHandlerRootView>
       <DevicesContext value={phone.devices}>
         <Provider store={store}>
-          <Sheets />
+          <GpsContext value={shareGps(phone.devices)}>
+            <Sheets />
+          </GpsContext>
         </Provider>
       </DevicesContext>
     </GestureHandlerRootView>,

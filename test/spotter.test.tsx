@@ -16,7 +16,13 @@ import {
   tapPill,
   wait,
 } from './support/app';
-import { BOAT, catalogWith, placeAt, rental } from './support/fixtures';
+import {
+  BOAT,
+  catalogWith,
+  placeAt,
+  POINT_OF_LAND,
+  rental,
+} from './support/fixtures';
 import { expectWithin } from './support/rig';
 
 const SHORE = catalogWith([
@@ -101,11 +107,45 @@ describe('states', () => {
     expect(drawn('pill')).toEqual([]);
   });
 
-  test('an old fix reads Weak GPS and keeps its markers', async () => {
+  test('as the GPS stays silent, the strip, the markers and the card all show the doubt', async () => {
+    const phone = await launch(phoneWith(SHORE));
+    await locate(phone, BOAT, { speedMps: 6, courseDeg: 180 });
+    await face(phone, 0);
+    expect(screen.getByTestId('markers')).not.toHaveStyle({ opacity: 0.5 });
+    await wait(23_000, 1000);
+    expect(screen.getByText('GPS ±0.1 mi')).toBeOnTheScreen();
+    expect(screen.getByTestId('markers')).toHaveStyle({ opacity: 0.5 });
+    expect(screen.getByTestId('pill-a')).toHaveTextContent(/<0.3 mi/);
+    expect(screen.getByTestId('center-card')).toHaveTextContent(
+      /Can’t tell.*GPS/,
+    );
+  });
+
+  test('an old fix reads Weak GPS and keeps its markers, also after a visit to the Map', async () => {
     await launchAfloat(SHORE);
     await wait(30_000, 1000);
+    await openTab('Map');
+    await openTab('Spotter');
     expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
     expect(drawn('pill')).toEqual(['a', 'b']);
+    expect(banner()).toBeNull();
+  });
+
+  test('back from another tab, the old heading gives no answer until the compass speaks', async () => {
+    const phone = await launchAfloat(SHORE);
+    await openTab('About');
+    await openTab('Spotter');
+    expect(screen.getByTestId('center-card')).toHaveTextContent(/Can’t tell/);
+    await face(phone, 270);
+    expect(screen.getByTestId('center-card')).toHaveTextContent(/House west/);
+  });
+
+  test('back from the background, the old position is gone', async () => {
+    const phone = await launchAfloat(SHORE);
+    await happen(() => phone.foreground.set(false));
+    await happen(() => phone.foreground.set(true));
+    await face(phone, 0);
+    expect(drawn('pill')).toEqual([]);
   });
 
   test.each([
@@ -118,16 +158,26 @@ describe('states', () => {
     await face(phone, 0);
     await (place ? locate(phone, place) : wait(1000));
     expect(within(banner()).getByText(title)).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        permissions.approximate ? 'Open Settings' : 'Use Preview',
+      ),
+    ).toBeOnTheScreen();
   });
 
-  test.each([-60, 60])(
-    'pitched %d°, it asks to be raised to the shore',
-    async pitchDeg => {
-      await face(await launchAfloat(SHORE), 0, { pitchDeg });
-      expect(banner()).toHaveTextContent(/Raise the phone/);
-      expect(drawn('pill')).toEqual([]);
-    },
-  );
+  test.each([
+    [{ pitchDeg: -60 }, /Raise the phone/],
+    [{ pitchDeg: 60 }, /Lower the phone/],
+    [{ rollDeg: 90 }, /Hold the phone upright/],
+  ])('held at %j, it asks %s', async (tilt, words) => {
+    await face(
+      await launchAfloat(SHORE, { permissions: { approximate: true } }),
+      0,
+      tilt,
+    );
+    expect(banner()).toHaveTextContent(words);
+    expect(drawn('pill')).toEqual([]);
+  });
 
   test('a failed camera gives the gradient, at 60° and not the lens’s angle', async () => {
     const phone = await launchAfloat(SHORE);
@@ -138,23 +188,28 @@ describe('states', () => {
     expectWithin(spotX('b'), 286, 1);
   });
 
-  test('Preview runs no GPS, and one tap goes back to it', async () => {
+  test('Preview runs no GPS, and one tap goes back to it with no banner', async () => {
     const phone = await launchAfloat(SHORE, {
       prefs: { previewEnabled: true },
     });
     expect(phone.location.running()).toBe(0);
+    await wait(3000, 1000);
     await tap('Back to live GPS');
     expect(phone.location.running()).toBe(1);
-    expect(drawn('pill')).toEqual([]);
+    expect([drawn('pill'), banner()]).toEqual([[], null]);
   });
 
-  test('it carries on after the phone’s clock is set back', async () => {
-    const phone = await launchAfloat(SHORE);
-    await happen(() => (phone.clock.offsetMs = -3_600_000));
-    await locate(phone);
-    await face(phone, 270);
-    expect(drawn('pill')).toEqual(['west']);
-  });
+  test.each([-3_600_000, -2000, 5000, 3_600_000])(
+    'a step of %d ms in the phone’s clock changes nothing',
+    async offsetMs => {
+      const phone = await launchAfloat(SHORE);
+      await happen(() => (phone.clock.offsetMs = offsetMs));
+      expect(drawn('pill')).toEqual(['a', 'b']);
+      expect(screen.getByText(/^GPS ±1\d ft/)).toBeOnTheScreen();
+      await locate(phone, BOAT, { accuracyM: 10 });
+      expect(screen.getByText('GPS ±33 ft')).toBeOnTheScreen();
+    },
+  );
 });
 
 test('Dead taps: a pill that slides between press and release opens its own sheet', async () => {
@@ -166,6 +221,17 @@ test('Dead taps: a pill that slides between press and release opens its own shee
   await fireEvent(target, 'responderRelease');
   await wait(200);
   expect(screen.getByRole('heading', { name: 'House a' })).toBeOnTheScreen();
+});
+
+test('a pressed pill opens even after its house has left the view', async () => {
+  const phone = await launchAfloat(SHORE);
+  await fireEvent(pillTargets('b')[0], 'responderGrant');
+  await face(phone, 350);
+  expect(drawn('spot')).toEqual(['a']);
+  await fireEvent(pillTargets('b')[0], 'responderRelease');
+  await wait(200);
+  expect(screen.getByRole('heading', { name: 'House b' })).toBeOnTheScreen();
+  expect(drawn('pill')).toEqual(['a']);
 });
 
 test('the center card opens what it showed as the finger landed', async () => {
@@ -199,12 +265,20 @@ test('every unit of a condo block is reached through "+N", and Back closes one s
   expect(screen.queryByTestId('rental-list')).toBeNull();
 });
 
-test('a pill moves without rendering again', async () => {
+test('a turn renders the heading again, but no pill, card or control', async () => {
   const phone = await launchAfloat(SHORE);
-  const { onResponderGrant } = pillTargets('a')[0].props;
-  await face(phone, 3);
-  expectWithin(spotX('a'), 167, 3);
-  expect(pillTargets('a')[0].props.onResponderGrant).toBe(onResponderGrant);
+  const props = () =>
+    [
+      pillTargets('a')[0],
+      screen.getByTestId('center-card'),
+      screen.getByTestId('spotter-footer'),
+      screen.getByLabelText('1 rental to the left'),
+    ].map(view => view.props);
+  const before = props();
+  await face(phone, 1);
+  expect(screen.getByText('1° N')).toBeOnTheScreen();
+  expectWithin(spotX('a'), 186, 1);
+  props().forEach((now, index) => expect(now).toBe(before[index]));
 });
 
 test('a pill glides between refreshes', async () => {
@@ -218,19 +292,46 @@ test('a pill glides between refreshes', async () => {
   expect(new Set(path.slice(-20)).size).toBeGreaterThan(15);
 });
 
-test('Align shifts the markers, shows its offset, resets, and is not saved', async () => {
-  const phone = await launchAfloat(SHORE);
-  await tap('Align');
-  await tap('Move markers right');
-  expectWithin(spotX('a'), 199.7, 0.2);
-  await tap('Reset alignment');
-  expectWithin(spotX('a'), 195, 0.2);
+describe('Align', () => {
+  test('it shifts the markers, resets, holds across tabs, and is not saved', async () => {
+    const phone = await launchAfloat(SHORE);
+    await tap('Align');
+    await tap('Move markers right');
+    expectWithin(spotX('a'), 199.7, 0.2);
+    await tap('Reset alignment');
+    expectWithin(spotX('a'), 195, 0.2);
 
-  await tap('Move markers left');
-  await tap('Done');
-  expect(screen.getByText('Align +0.5°')).toBeOnTheScreen();
-  await relaunch(phone);
-  expect(screen.getByText('Align')).toBeOnTheScreen();
+    await tap('Move markers left');
+    await tap('Done');
+    await openTab('Map');
+    await openTab('Spotter');
+    expect(screen.getByText('Align +0.5°')).toBeOnTheScreen();
+    await relaunch(phone);
+    expect(screen.getByText('Align')).toBeOnTheScreen();
+  });
+
+  test('Back leaves it, and it does not carry from Preview to live GPS', async () => {
+    const phone = await launchAfloat(SHORE, {
+      prefs: { previewEnabled: true },
+    });
+    await tap('Align');
+    await tap('Move markers left');
+    await happen(phone.backButton.press);
+    expect(screen.getByText('Align +0.5°')).toBeOnTheScreen();
+    await tap('Back to live GPS');
+    expect(screen.getByText('Align')).toBeOnTheScreen();
+  });
+
+  test('it points the way to a point of land, and marks it while open', async () => {
+    const phone = await launchAfloat({ ...SHORE, shoreline: POINT_OF_LAND });
+    await tap('Align');
+    expect(screen.getByText('Turn right to a point of land')).toBeOnTheScreen();
+    await face(phone, 20);
+    expect(screen.getByText(/Drag a yellow mark/)).toBeOnTheScreen();
+    expect(screen.getByTestId('landmark')).toBeOnTheScreen();
+    await tap('Done');
+    expect(screen.queryByTestId('landmark')).toBeNull();
+  });
 });
 
 test('Heat: away, nothing runs, and back, one of each', async () => {

@@ -1,4 +1,9 @@
-import { BOAT, fixAt, rental } from '../../test/support/fixtures';
+import {
+  BOAT,
+  fixAt,
+  POINT_OF_LAND,
+  rental,
+} from '../../test/support/fixtures';
 import { npmRun } from '../../test/support/npmRun';
 import { saved } from '../../test/support/spreadsheets';
 
@@ -20,10 +25,31 @@ test('replay prints a line for each of a second’s 15 refreshes', () => {
   expect(JSON.parse(lines[1])).toEqual({
     t: 68,
     glideMs: 68,
-    markers: [{ id: 'a', x: 195, box: [135, 276, 120, 40] }],
+    markers: [
+      {
+        id: 'a',
+        x: expect.closeTo(195),
+        box: [expect.closeTo(132), 276, 126, 40],
+        inSight: true,
+      },
+    ],
     folded: 1,
     left: 0,
     right: 1,
+    answer: { kind: 'sure', id: 'a' },
+  });
+});
+
+test('replay takes a shoreline as a Polygon, and an Align', () => {
+  const { stdout } = replay({
+    ...TRIP,
+    shoreline: { type: 'Polygon', coordinates: POINT_OF_LAND.coordinates[0] },
+    houses: [rental('hidden', 10, 930)],
+    readings: [...TRIP.readings, { kind: 'align', t: 500, headingDeg: 10 }],
+  });
+  expect(JSON.parse(stdout.trim().split('\n').at(-1))).toMatchObject({
+    markers: [{ x: expect.closeTo(195), inSight: false }],
+    answer: { kind: 'none' },
   });
 });
 

@@ -1,15 +1,15 @@
 /** The stand-in camera's picture, drawn from the boat's true pose. */
 import { useEffect, useRef } from 'react';
-import type { Point } from '../../src/types/placement';
 import type { TruePose } from '../sim/boat';
+import { housesDrawn } from './housesDrawn';
 import { paintView } from './paint';
 import { project } from './pinhole';
 import type { Prop } from './scenery';
 
 declare global {
   interface Window {
-    /** Where the newest frame drew each rental, at eye level. Browser tests compare stems with it. */
-    drawnRentals?: () => Record<string, Point & { width: number }>;
+    /** Where the newest frame drew each house. Browser tests compare stems with it. */
+    housesDrawn?: () => ReturnType<typeof housesDrawn>;
   }
 }
 
@@ -38,20 +38,7 @@ export default function ShoreView({ scenery, getPose }: ShoreViewProps) {
       const view = project(scenery, getPose(), size);
       paintView(pen, view, density, ms / 1000);
 
-      window.drawnRentals = () =>
-        Object.fromEntries(
-          view.seen.flatMap(({ prop, x, scale }) => {
-            const spot = view.tilt.transformPoint({ x });
-            return prop.rentalId
-              ? [
-                  [
-                    prop.rentalId,
-                    { x: spot.x, y: spot.y, width: prop.widthM * scale },
-                  ],
-                ]
-              : [];
-          }),
-        );
+      window.housesDrawn = () => housesDrawn(view);
     });
     return () => cancelAnimationFrame(request);
   }, [scenery, getPose]);

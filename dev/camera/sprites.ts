@@ -4,6 +4,8 @@ import type { Prop } from './scenery';
 
 type Pen = OffscreenCanvasRenderingContext2D;
 
+/** A house's drawing is this high for its width. */
+export const HOUSE_ASPECT = 0.68;
 const LOOKS = 12;
 const HAZES = [0, 0.1, 0.2, 0.3, 0.42, 0.55];
 const random = seededRandom(11);
@@ -134,7 +136,7 @@ function paintLooks(paint: (pen: Pen) => void, pixels: number, aspect: number) {
 }
 
 const SPRITES = {
-  house: paintLooks(house, 280, 0.68),
+  house: paintLooks(house, 280, HOUSE_ASPECT),
   dock: paintLooks(dock, 200, 0.24),
   tree: paintLooks(tree, 130, 1.7),
   grove: paintLooks(grove, 280, 0.44),

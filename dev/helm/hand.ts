@@ -2,6 +2,8 @@
 import { clamp } from '../../src/services/geometry';
 import type { Boat } from '../sim/boat';
 
+/** The camera's canvas or, behind the gradient, the bare screen. */
+const PICTURE = '.shore, [data-testid=spotter]';
 const DEG_PER_PIXEL = 0.12;
 const FOLLOW_MS = 90;
 const KEYS: Record<string, [turn: number, tilt: number]> = {
@@ -22,7 +24,7 @@ export function followHand({ aim }: Boat): (ms: number) => void {
 
   let dragging = false;
   addEventListener('pointerdown', ({ target }) => {
-    dragging = target instanceof Element && target.matches('.shore');
+    dragging = target instanceof Element && target.matches(PICTURE);
   });
   addEventListener('pointermove', ({ buttons, movementX, movementY }) => {
     if (dragging && buttons) {

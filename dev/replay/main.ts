@@ -2,9 +2,28 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { runCommand } from '../../scripts/lib/command';
-import { PlacementEngine } from '../../src/services/placement/engine';
-import { playTrip } from './playTrip';
+import { PILL } from '../../src/services/placement/projection/stage';
+import { enginePlacer, playTrip, type Drawing } from './playTrip';
 import { tripSchema } from './trip';
+
+function toLine({ glideMs, markers, counts, answer }: Drawing) {
+  return {
+    glideMs,
+    markers: markers.map(({ property, foot, left, top, inSight }) => ({
+      id: property.id,
+      x: foot.x,
+      box: [left, top, PILL.width, PILL.height],
+      inSight,
+    })),
+    folded: counts.inView - markers.length,
+    left: counts.left,
+    right: counts.right,
+    answer: {
+      kind: answer.kind === 'unknown' ? 'maybe' : answer.kind,
+      id: answer.candidates[0]?.id,
+    },
+  };
+}
 
 runCommand(() => {
   const [, , file] = process.argv;
@@ -17,18 +36,7 @@ runCommand(() => {
   if (!trip.success) {
     throw new Error(`${file} is not a trip:\n${z.prettifyError(trip.error)}`);
   }
-  for (const { t, stage, frame } of playTrip(
-    trip.data,
-    new PlacementEngine(),
-  )) {
-    const { width, height } = stage.pill;
-    const { glideMs, left, right } = frame;
-    const markers = frame.markers.map(marker => ({
-      id: marker.house.id,
-      x: marker.spot.x,
-      box: [marker.left, marker.top, width, height],
-    }));
-    const folded = frame.markers.flatMap(marker => marker.folded).length;
-    console.log(JSON.stringify({ t, glideMs, markers, folded, left, right }));
+  for (const { t, frame } of playTrip(trip.data, enginePlacer(trip.data))) {
+    console.log(JSON.stringify({ t, ...toLine(frame) }));
   }
 });

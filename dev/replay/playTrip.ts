@@ -1,38 +1,51 @@
 /** Runs a trip through a placement engine, on the trip's own clock. */
 import { REFRESH_MS } from '../../src/constants/spotter';
-import type { PlacementEngine } from '../../src/services/placement/engine';
-import { buildStage, CONTROLS } from '../../src/services/placement/stage';
-import type { Frame, House, Stage } from '../../src/types/placement';
-import type { Trip } from './trip';
+import { PlacementEngine } from '../../src/services/placement/engine';
+import { buildStage } from '../../src/services/placement/projection/stage';
+import type { Frame, Placeable, Stage } from '../../src/types/placement';
+import type { Reading, Trip } from './trip';
 
-type Drawing = Pick<Frame<House>, 'markers' | 'left' | 'right' | 'glideMs'>;
+export type Drawing = Pick<
+  Frame<Placeable>,
+  'markers' | 'counts' | 'answer' | 'glideMs'
+>;
 
-export interface Placer extends Pick<
-  PlacementEngine<House>,
-  'setHouses' | 'addFix' | 'addCompassReading'
-> {
+/** The engine, or something to compare it with. */
+export interface Placer {
+  add(reading: Reading): void;
   refresh(stage: Stage, now: number): Drawing;
 }
 
+export function enginePlacer({
+  houses,
+  shoreline,
+}: Trip): Placer & { engine: PlacementEngine<Placeable> } {
+  const engine = new PlacementEngine({ properties: houses, shoreline });
+  return {
+    engine,
+    add(reading) {
+      if (reading.kind === 'fix') {
+        engine.pose.gps.add(reading, reading.t);
+      } else if (reading.kind === 'heading') {
+        engine.pose.addCompassReading(reading, reading.t);
+      } else {
+        engine.pose.alignTo(reading.headingDeg, reading.t);
+      }
+    },
+    refresh: (stage, now) => engine.refresh(stage, now),
+  };
+}
+
 export function* playTrip(
-  { view, durationMs, houses, readings }: Trip,
+  { view, durationMs, readings }: Trip,
   placer: Placer,
 ) {
-  const stage = buildStage({ ...view, textScale: 1, controls: CONTROLS });
-  placer.setHouses(houses);
+  const stage = buildStage(view);
   let next = 0;
   for (let t = 0; t < durationMs; t += REFRESH_MS) {
     for (let due = readings[next]; due && due.t <= t; due = readings[++next]) {
-      if (due.kind === 'fix') {
-        placer.addFix(due, due.t);
-      } else {
-        const { headingDeg, accuracyDeg } = due;
-        placer.addCompassReading(
-          { headingDeg, accuracyDeg, pitchDeg: 0, rollDeg: 0 },
-          due.t,
-        );
-      }
+      placer.add(due);
     }
-    yield { t, stage, frame: placer.refresh(stage, t) };
+    yield { t, frame: placer.refresh(stage, t) };
   }
 }

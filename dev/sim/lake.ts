@@ -1,91 +1,61 @@
-/** A freehand sketch of the lake: center lines, in meters from its center, with half-widths. */
-import { between, gap } from '../../scripts/lib/plane';
+/** The catalog's lake, in meters from its center, with a private home on each lot that no rental takes. */
+import { bearingOf, pointsAlong, stepFrom } from '../../scripts/lib/plane';
+import { seededRandom } from '../../scripts/lib/random';
+import { toPolygon } from '../../scripts/shoreline/polygons';
+import { shoreDistanceOf } from '../../scripts/shoreline/shoreDistance';
 import { LAKE_CENTER } from '../../src/constants/lake';
-import { toPlane, type EastNorth } from '../../src/services/geometry';
-import type { LatLon } from '../../src/types/geo';
+import { gap, toPlane, type EastNorth } from '../../src/services/geometry';
+import { groupByCoordinate } from '../../src/services/groupByCoordinate';
+import type { Catalog, Property } from '../../src/types/catalog';
 
-type Station = [east: number, north: number, halfWidth: number];
-
-// prettier-ignore
-const CHANNEL: Station[] = [
-  [-3350, 5900, 320], [-3390, 5500, 220], [-3430, 5050, 210], [-3290, 4650, 210], [-2950, 4300, 160],
-  [-2750, 4000, 190], [-2750, 3550, 120], [-2700, 3150, 170], [-2100, 3020, 230], [-1500, 2850, 280],
-  [-900, 2350, 350], [-300, 1800, 420], [0, 1150, 540], [600, 500, 170], [1150, -100, 420],
-  [1300, -900, 330], [1650, -1650, 420], [2100, -2300, 350], [1850, -3150, 400], [1350, -3750, 220],
-  [1150, -4400, 250], [1050, -4950, 200], [600, -5350, 130], [380, -5680, 50],
-];
-
-// prettier-ignore
-const ARMS: Station[][] = [
-  [[-3520, 6050, 130], [-3500, 6400, 80], [-3720, 6600, 50]],
-  [[-3180, 6000, 150], [-3290, 6500, 45]],
-  [[-2700, 3150, 150], [-3350, 2850, 170], [-3400, 2100, 290], [-3800, 1250, 300], [-4900, 650, 280],
-    [-5000, 1500, 200], [-5500, 1950, 240], [-6350, 1200, 210]],
-  [[-4700, 600, 140], [-4680, -150, 60]],
-  [[-550, 2400, 200], [-280, 3200, 100], [-300, 3900, 90], [-50, 4150, 30]],
-  [[300, 1150, 300], [1350, 1200, 100], [2450, 1850, 35]],
-  [[-100, 700, 250], [-780, 350, 70]],
-  [[1400, -600, 160], [2650, -330, 120], [3700, -150, 100], [4050, 350, 100], [4450, 220, 90], [5000, 650, 50]],
-  [[2650, -300, 90], [2680, 480, 250], [3300, 550, 80], [3480, 950, 35]],
-  [[1100, -900, 180], [50, -1100, 190], [-480, -1720, 45]],
-  [[1900, -2450, 170], [1050, -2520, 150]],
-  [[2200, -2400, 200], [3100, -2650, 330], [3250, -3300, 400], [3250, -4000, 70]],
-  [[3050, -2400, 110], [3300, -1620, 70]],
-  [[3400, -3150, 260], [4150, -2550, 220], [4900, -2150, 170], [5650, -2050, 45]],
-  [[1100, -4050, 130], [300, -3700, 110], [50, -3420, 70], [-450, -3350, 35]],
-];
-
-const POOL_SPACING_M = 25;
-const FRONT_YARD_M = 16;
-
-/** The water is all of these circles together. */
-export interface Pool extends EastNorth {
-  radius: number;
+export interface House extends EastNorth {
+  /** A private home has none, and a condo block its first unit. */
+  rental?: Property;
 }
 
-const toPool = ([east, north, radius]: Station): Pool => ({
-  east,
-  north,
-  radius,
-});
-
-/** The channel's McHenry end, where the simulated boat cruises. */
-export const CRUISING_REACH = CHANNEL.slice(0, 6).map(toPool);
-
-function poolsAlong(line: Station[]): Pool[] {
-  return line.map(toPool).flatMap((to, index, pools) => {
-    const from = pools[index - 1] ?? to;
-    const length = Math.ceil(gap(from, to) / POOL_SPACING_M);
-    return Array.from({ length }, (_, step) => ({
-      ...between(from, to, step / length),
-      radius: from.radius + ((to.radius - from.radius) * step) / length,
-    }));
-  });
+/** A point on the water's edge. */
+interface Bank extends EastNorth {
+  inlandDeg: number;
 }
 
-/** The sketch, drawn back wherever it would flood one of the houses. */
-export function sketchWater(houses: readonly LatLon[]): Pool[] {
-  const lots = houses.map(house => toPlane(LAKE_CENTER, house));
-  return [CHANNEL, ...ARMS]
-    .flatMap(poolsAlong)
-    .map(pool => ({
-      ...pool,
-      radius: lots.reduce(
-        (radius, lot) => Math.min(radius, gap(pool, lot) - FRONT_YARD_M),
-        pool.radius,
-      ),
-    }))
-    .filter(({ radius }) => radius > 0);
-}
+const BANK_SPACING_M = 8;
 
-/** How far inland a point lies, negative on the water, and the pool that it faces. */
-export function nearestWater(water: readonly Pool[], point: EastNorth) {
-  let nearest = { inlandM: Infinity, pool: point };
-  for (const pool of water) {
-    const inlandM = gap(pool, point) - pool.radius;
-    if (inlandM < nearest.inlandM) {
-      nearest = { inlandM, pool };
+export function lakeOf(
+  { properties, shoreline }: Catalog,
+  covers = (_point: EastNorth) => true,
+) {
+  const random = seededRandom(7);
+  const water = shoreline?.coordinates.map(toPolygon) ?? [];
+  /** Negative on the water. With no shoreline, all is water. */
+  const inlandM = shoreline ? shoreDistanceOf(water) : () => -Infinity;
+
+  const banks = water.flat().flatMap(ring =>
+    pointsAlong(ring, BANK_SPACING_M).flatMap(
+      (point, index, points): Bank[] => {
+        if (!covers(point)) {
+          return [];
+        }
+        const acrossDeg = bearingOf(points.at(index - 1) ?? point, point) + 90;
+        const isInland = inlandM(stepFrom(point, acrossDeg, 2)) > 0;
+        return [{ ...point, inlandDeg: acrossDeg + (isInland ? 0 : 180) }];
+      },
+    ),
+  );
+
+  const houses = groupByCoordinate(properties)
+    .map(([rental]): House => ({ ...toPlane(LAKE_CENTER, rental), rental }))
+    .filter(covers);
+  for (const bank of banks) {
+    const lot = stepFrom(bank, bank.inlandDeg, random.between(18, 40));
+    const frontM = random.between(30, 48);
+    if (
+      !houses.findLast(house => gap(house, lot) < frontM) &&
+      inlandM(lot) > 14
+    ) {
+      houses.push(lot);
     }
   }
-  return nearest;
+  return { inlandM, banks, houses };
 }
+
+export type Lake = ReturnType<typeof lakeOf>;

@@ -1,23 +1,30 @@
 /** The boat's loop: down one side of the McHenry reach and back up the other. */
-import {
-  bearingOf,
-  between,
-  pointsAlong,
-  stepFrom,
-} from '../../scripts/lib/plane';
-import type { EastNorth } from '../../src/services/geometry';
-import { CRUISING_REACH } from './lake';
+import { bearingOf, pointsAlong, stepFrom } from '../../scripts/lib/plane';
+import { between, type EastNorth } from '../../src/services/geometry';
 
-/** How far from the center line toward the shore the boat keeps. */
-const LANE_SHARE = 0.5;
+/** Where a boat is, and its course, after it has gone so far. */
+export type Route = (distanceM: number) => {
+  point: EastNorth;
+  courseDeg: number;
+};
+
+/** The reach's center line, and how far to the right of it the boat keeps. */
+const CRUISING_REACH = [
+  { east: -3350, north: 5900, laneM: 160 },
+  { east: -3390, north: 5500, laneM: 95 },
+  { east: -3430, north: 5050, laneM: 95 },
+  { east: -3270, north: 4660, laneM: 70 },
+  { east: -3080, north: 4440, laneM: 40 },
+  { east: -2760, north: 4080, laneM: 80 },
+];
 
 const keepRight = (reach: typeof CRUISING_REACH) =>
-  reach.map((pool, index) => {
+  reach.map((station, index) => {
     const course = bearingOf(
-      reach[index - 1] ?? pool,
-      reach[index + 1] ?? pool,
+      reach[index - 1] ?? station,
+      reach[index + 1] ?? station,
     );
-    return stepFrom(pool, course + 90, pool.radius * LANE_SHARE);
+    return stepFrom(station, course + 90, station.laneM);
   });
 
 function roundCorners(loop: EastNorth[], times: number): EastNorth[] {
@@ -41,9 +48,12 @@ function pointAt(distanceM: number): EastNorth {
   return between(meter(whole), meter(whole + 1), distanceM - whole);
 }
 
-export function alongRoute(distanceM: number) {
-  return {
-    point: pointAt(distanceM),
-    courseDeg: bearingOf(pointAt(distanceM - 8), pointAt(distanceM + 8)),
+export function cruiseFrom(startM: number): Route {
+  return distanceM => {
+    const at = startM + distanceM;
+    return {
+      point: pointAt(at),
+      courseDeg: bearingOf(pointAt(at - 8), pointAt(at + 8)),
+    };
   };
 }

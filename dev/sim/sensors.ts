@@ -3,17 +3,35 @@ import type { Random } from '../../scripts/lib/random';
 import { compassDeg, fromPlane } from '../../src/services/geometry';
 import type { CompassReading, Fix } from '../../src/types/sensors';
 import type { TruePose } from './boat';
+import { compassErrorDeg, type CompassBias } from './compassError';
 
 export const SAMPLE_MS = 20;
+/** The camera's picture is this old when it shows. */
+export const PICTURE_AGE_MS = 40;
 const FIX_EVERY_MS = 1000;
 const GPS_WANDER_M = 1.5;
 const GPS_WANDER_KEPT = 0.98;
 
 export interface SensorQuality {
   compassNoiseDeg: number;
-  compassBiasDeg: number;
+  compassBias: CompassBias;
   compassAccuracyDeg: number;
   gpsLost: boolean;
+  /** Precise location is off. */
+  approximate: boolean;
+}
+
+/** As Android gives it: the nearest corner of a grid, with no motion. */
+function coarseFix({ lat, lon }: TruePose, takenAt: number): Fix {
+  const onGrid = (deg: number) => Math.round(deg * 50) / 50;
+  return {
+    lat: onGrid(lat),
+    lon: onGrid(lon),
+    takenAt,
+    accuracyM: 2000,
+    speedMps: null,
+    courseDeg: null,
+  };
 }
 
 export class Sensors {
@@ -32,12 +50,13 @@ export class Sensors {
     const compass: CompassReading = {
       headingDeg: compassDeg(
         headingDeg +
-          quality.compassBiasDeg +
+          compassErrorDeg(quality.compassBias, headingDeg) +
           random.normal(quality.compassNoiseDeg),
       ),
       accuracyDeg: quality.compassAccuracyDeg,
       pitchDeg: pitchDeg + random.normal(0.05),
       rollDeg: rollDeg + random.normal(0.05),
+      takenAt: now,
     };
 
     const fix = inFlight && inFlight.arrivesAt <= now ? inFlight.fix : null;
@@ -47,7 +66,9 @@ export class Sensors {
     if (now >= this.nextFixAt && !quality.gpsLost) {
       this.nextFixAt = now + FIX_EVERY_MS;
       this.inFlight = {
-        fix: this.measure(pose, now),
+        fix: quality.approximate
+          ? coarseFix(pose, now)
+          : this.measure(pose, now),
         arrivesAt: now + random.between(150, 450),
       };
     }

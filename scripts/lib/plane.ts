@@ -1,22 +1,12 @@
 /** Flat geometry in meters, for the sample listings and the sketched lake. */
 import {
   along,
+  between,
   compassDeg,
+  gap,
   RADIANS,
   type EastNorth,
 } from '../../src/services/geometry';
-
-export const gap = (a: EastNorth, b: EastNorth) =>
-  Math.sqrt((a.east - b.east) ** 2 + (a.north - b.north) ** 2);
-
-export const between = (
-  a: EastNorth,
-  b: EastNorth,
-  share: number,
-): EastNorth => ({
-  east: a.east + (b.east - a.east) * share,
-  north: a.north + (b.north - a.north) * share,
-});
 
 export function stepFrom(
   from: EastNorth,

@@ -1,6 +1,6 @@
 /** Fits sketched water to houses: one body, back from every house, and up to each that is lakefront. */
-import type { EastNorth } from '../../src/services/geometry';
-import { gap, stepFrom } from '../lib/plane';
+import { gap, type EastNorth } from '../../src/services/geometry';
+import { stepFrom } from '../lib/plane';
 import type { Circle } from './sketch';
 
 interface House extends EastNorth {

@@ -2,11 +2,12 @@
 import { LAKE_CENTER, PREVIEW_POINT } from '../../src/constants/lake';
 import {
   fromPlane,
+  gap,
   toPlane,
   type EastNorth,
 } from '../../src/services/geometry';
 import type { LatLon } from '../../src/types/geo';
-import { gap, stepFrom } from '../lib/plane';
+import { stepFrom } from '../lib/plane';
 import type { Random } from '../lib/random';
 import type { Shoreline } from './shoreline';
 

@@ -1,8 +1,7 @@
 /** The outline of overlapping circles, traced on a grid. */
 import { blur2 } from 'd3-array';
 import { contours } from 'd3-contour';
-import type { EastNorth } from '../../src/services/geometry';
-import { gap } from '../lib/plane';
+import { gap, type EastNorth } from '../../src/services/geometry';
 import type { Circle } from './sketch';
 
 const CELL_M = 8;

@@ -1,6 +1,6 @@
 /** A lake's outline on the flat plane, and what can be asked of it. */
-import type { EastNorth } from '../../src/services/geometry';
-import { gap, pointsAlong } from '../lib/plane';
+import { gap, type EastNorth } from '../../src/services/geometry';
+import { pointsAlong } from '../lib/plane';
 import { toPolygon } from '../shoreline/polygons';
 import { readGeoJson } from '../shoreline/readGeoJson';
 import { shoreDistanceOf } from '../shoreline/shoreDistance';

@@ -1,6 +1,5 @@
 /** A freehand sketch of the lake: center lines, in meters from its center, with half-widths. */
-import type { EastNorth } from '../../src/services/geometry';
-import { between, gap } from '../lib/plane';
+import { between, gap, type EastNorth } from '../../src/services/geometry';
 
 type Station = [east: number, north: number, halfWidth: number];
 

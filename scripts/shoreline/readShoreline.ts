@@ -1,10 +1,9 @@
 /** Picks the lake out of a GeoJSON file, checks that it is this lake, and simplifies it. */
 import { LAKE_CENTER, PREVIEW_POINT } from '../../src/constants/lake';
-import { toPlane } from '../../src/services/geometry';
+import { gap, toPlane } from '../../src/services/geometry';
 import { countText } from '../../src/services/wording';
 import type { Shoreline } from '../../src/types/catalog';
 import { describeFarPlace, isFarPlace } from '../lib/farPlace';
-import { gap } from '../lib/plane';
 import {
   areaM2,
   edgesOf,

@@ -1,6 +1,10 @@
 import RBush from 'rbush';
-import { clamp, type EastNorth } from '../../src/services/geometry';
-import { between, gap } from '../lib/plane';
+import {
+  between,
+  clamp,
+  gap,
+  type EastNorth,
+} from '../../src/services/geometry';
 import { edgesOf, type Polygon } from './polygons';
 
 interface Edge {

@@ -37,7 +37,7 @@ export const backButton: BackButtonDevice = {
 export const links: LinksDevice = { open: url => Linking.openURL(url) };
 
 export const clock: Clock = {
-  now: () => Date.now(),
+  now: () => performance.now(),
   wallTime: () => Date.now(),
   after(delayMs, run) {
     const timer = setTimeout(run, delayMs);

@@ -5,26 +5,30 @@ import Banner from '../components/common/Banner';
 import type { Action } from '../components/common/Button';
 import Panel from '../components/common/Panel';
 import SampleNote from '../components/common/SampleNote';
-import CenterCard from '../components/spotter/CenterCard';
+import AlignCard from '../components/spotter/AlignCard';
+import AnswerCard from '../components/spotter/AnswerCard';
+import AnswerRing from '../components/spotter/AnswerRing';
 import DragSurface from '../components/spotter/DragSurface';
-import EdgeArrow from '../components/spotter/EdgeArrow';
-import FocusRing from '../components/spotter/FocusRing';
+import EdgeArrows from '../components/spotter/EdgeArrows';
 import HorizonLayer from '../components/spotter/HorizonLayer';
+import LandmarkPost from '../components/spotter/LandmarkPost';
 import MarkerField from '../components/spotter/MarkerField';
+import Marks from '../components/spotter/Marks';
 import { BANNERS, PANELS, type Remedy } from '../components/spotter/notices';
 import ThumbControls from '../components/spotter/ThumbControls';
 import TopStrip from '../components/spotter/TopStrip';
-import type { Alignment } from '../hooks/spotter/useAlignment';
 import useAnnouncement from '../hooks/common/useAnnouncement';
-import useCameraPicture from '../hooks/spotter/useCameraPicture';
 import useDevices from '../hooks/common/useDevices';
 import useFilters from '../hooks/common/useFilters';
 import usePermissions from '../hooks/common/usePermissions';
 import usePrefs from '../hooks/common/usePrefs';
+import useSignal from '../hooks/common/useSignal';
+import useAlignment from '../hooks/spotter/useAlignment';
+import useCameraPicture from '../hooks/spotter/useCameraPicture';
+import type { Engine } from '../hooks/spotter/useEngine';
 import useSpotter from '../hooks/spotter/useSpotter';
 import useStage from '../hooks/spotter/useStage';
-import { pickNotice } from '../services/spotterNotice';
-import { spokenRental } from '../services/wording';
+import { pickNotice } from '../services/spotter/notice';
 import { useAppSelector } from '../store/hooks';
 import {
   selectAgencyOf,
@@ -36,10 +40,10 @@ import type { Size } from '../types/placement';
 
 interface LiveSpotterProps {
   view: Size;
-  alignment: Alignment;
+  engine: Engine;
 }
 
-export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
+export default function LiveSpotter({ view, engine }: LiveSpotterProps) {
   const { Camera, Compass, screen } = useDevices();
   const agencyOf = useAppSelector(selectAgencyOf);
   const sample = useAppSelector(selectIsSample);
@@ -53,11 +57,17 @@ export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
     view,
     camera.optics,
   );
-  const { readout, ...spotter } = useSpotter(stage, preview, alignment.deg);
+  const { markers, marks, readouts, ...spotter } = useSpotter(
+    engine,
+    stage,
+    preview,
+  );
+  const status = useSignal(readouts.status);
+  const alignment = useAlignment(engine);
   useEffect(() => screen.keepAwake(), [screen]);
 
   const notice = pickNotice({
-    ...readout,
+    ...status,
     permissions: permissions.answers,
     preview,
     cameraWaived,
@@ -66,10 +76,7 @@ export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
   });
   const panel = notice?.panel && PANELS[notice.panel];
   const banner = notice?.banner && BANNERS[notice.banner];
-  const labelling = !panel && !readout.pointedAway;
-  const focus = labelling ? readout.focus : null;
   useAnnouncement(banner?.title);
-  useAnnouncement(!sheetOpen && focus && spokenRental(focus, agencyOf(focus)));
 
   const setPreview = (previewEnabled: boolean) =>
     changePrefs({ previewEnabled });
@@ -95,19 +102,26 @@ export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
           onFailure={camera.onFailure}
         />
       )}
-      <HorizonLayer horizon={spotter.horizon} gradient={!camera.optics} />
-      {labelling && (
+      <HorizonLayer
+        horizon={marks.horizon}
+        gradient={!camera.optics}
+        brackets={!panel && !alignment.editing}
+        doubt={marks.doubt}
+        stage={stage}
+      />
+      {!panel && (
         <>
-          {focus && <FocusRing spot={spotter.focusSpot} />}
+          <Marks at={marks.rings}>{!alignment.editing && <AnswerRing />}</Marks>
           <MarkerField
-            markers={spotter.markers}
+            shown={markers.shown}
             pill={stage.pill}
-            faded={readout.poorCompass}
+            faded={status.doubtful}
             agencyOf={agencyOf}
-            choose={spotter.choosePill}
+            press={markers.press}
           />
-          <EdgeArrow side="left" count={readout.left} top={stage.arrowsTop} />
-          <EdgeArrow side="right" count={readout.right} top={stage.arrowsTop} />
+          <Marks at={marks.landmarks}>
+            <LandmarkPost />
+          </Marks>
           {alignment.editing && (
             <DragSurface
               degPerPoint={stage.hfovDeg / stage.width}
@@ -119,7 +133,7 @@ export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
 
       <View testID="spotter-header" onLayout={onHeaderLayout}>
         <TopStrip
-          readout={readout}
+          readout={readouts.strip}
           preview={preview}
           activeFilters={filters.activeCount}
           onPreviewChange={setPreview}
@@ -145,18 +159,27 @@ export default function LiveSpotter({ view, alignment }: LiveSpotterProps) {
         onLayout={onFooterLayout}
         style={styles.footer}
       >
-        {!panel && (
-          <ThumbControls
-            alignment={alignment}
-            onLeavePreview={preview ? () => setPreview(false) : undefined}
-          >
-            <CenterCard
-              focus={focus}
-              distance={readout.focusDistance}
-              agencyOf={agencyOf}
-              onOpen={property => spotter.choosePill(property, 'rental')()}
+        {!panel && alignment.editing && (
+          <AlignCard readout={readouts.align} {...alignment} />
+        )}
+        {!panel && !alignment.editing && (
+          <>
+            <EdgeArrows readout={readouts.arrows} />
+            <ThumbControls
+              readout={readouts.align}
+              onAlign={alignment.begin}
+              onLeavePreview={preview ? () => setPreview(false) : undefined}
             />
-          </ThumbControls>
+            <AnswerCard
+              readout={readouts.answer}
+              preview={preview}
+              muted={sheetOpen}
+              agencyOf={agencyOf}
+              getCandidates={spotter.getCandidates}
+              onOpen={spotter.open}
+              onResetFilters={filters.emptyReason ? undefined : filters.reset}
+            />
+          </>
         )}
         {sample && <SampleNote />}
       </View>

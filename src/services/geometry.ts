@@ -1,7 +1,7 @@
 /** Angles and great circles. Degrees run clockwise from true north. */
 import type { LatLon } from '../types/geo';
 
-const EARTH_RADIUS_M = 6_371_008.8;
+export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS = Math.PI / 180;
 const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
@@ -71,3 +71,30 @@ export function along(bearingDeg: number, length: number): EastNorth {
     north: length * Math.cos(bearingDeg * RADIANS),
   };
 }
+
+export const lengthOf = ({ east, north }: EastNorth) =>
+  Math.sqrt(east * east + north * north);
+
+/** The inverse of `along`, from −180° to 180°. */
+export const directionOf = ({ east, north }: EastNorth) =>
+  Math.atan2(east, north) / RADIANS;
+
+export const plus = (a: EastNorth, b: EastNorth, times: number): EastNorth => ({
+  east: a.east + b.east * times,
+  north: a.north + b.north * times,
+});
+
+export const gap = (a: EastNorth, b: EastNorth) =>
+  Math.sqrt((a.east - b.east) ** 2 + (a.north - b.north) ** 2);
+
+export const between = (
+  a: EastNorth,
+  b: EastNorth,
+  share: number,
+): EastNorth => ({
+  east: a.east + (b.east - a.east) * share,
+  north: a.north + (b.north - a.north) * share,
+});
+
+export const shifted = (place: LatLon, by: EastNorth, times: number): LatLon =>
+  fromPlane(place, { east: by.east * times, north: by.north * times });

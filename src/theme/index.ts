@@ -8,11 +8,17 @@ export const palette = {
   border: '#31505F',
   /** Backs whatever floats over the camera or the map. */
   floating: 'rgba(11, 27, 36, 0.88)',
+  /** Backs the pill of a rental that is behind the shore. */
+  veil: 'rgba(11, 27, 36, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.5)',
 
   text: '#F3F8F9',
   textSoft: '#CFDFE4',
   textFaint: '#A3BAC3',
+
+  /** For faded pills, which need all the contrast there is. */
+  white: '#FFFFFF',
+  black: '#000000',
 
   action: '#6FE3CF',
   onAction: '#06222A',

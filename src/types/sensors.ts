@@ -10,10 +10,12 @@ export interface CompassReading {
   pitchDeg: number;
   /** 0 when upright, positive when the phone's right edge dips. */
   rollDeg: number;
+  /** When it was sensed, by `clock.now()`. A busy thread delivers it later. */
+  takenAt: number;
 }
 
 export interface Fix extends LatLon {
-  /** When it was measured, on the clock's scale. A cached fix can be old. */
+  /** When the receiver says that it was measured. Its clock can be wrong, and a cached fix old. */
   takenAt: number;
   accuracyM: number;
   speedMps: number | null;

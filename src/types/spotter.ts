@@ -5,15 +5,24 @@ import type { Property } from './catalog';
 export interface ShownMarker {
   property: Property;
   distance: string;
+  inSight: boolean;
   /** How many rentals are folded behind it. */
   more: number;
-  /** It is the one on the center card. */
-  focused: boolean;
-  place: SharedValue<Record<'x' | 'left' | 'top' | 'spotX' | 'spotY', number>>;
+  /** It is the one that the card names. */
+  named: boolean;
+  /** It has left the view, and lingers only because a finger is on it. */
+  gone: boolean;
+  /** The pill's corner, and the stem's foot. */
+  place: SharedValue<Record<'left' | 'top' | 'x' | 'y', number>>;
 }
 
-/** Called as a finger lands on a pill or its "+N". It returns what lifting the finger does. */
-export type ChoosePill = (
+export interface ShownMark {
+  id: string;
+  foot: SharedValue<Record<'x' | 'y', number>>;
+}
+
+/** Called as a finger lands on a pill or its "+N". It returns what to call as the touch ends. */
+export type PressPill = (
   property: Property,
   part: 'rental' | 'more',
-) => () => void;
+) => (lifted: boolean) => void;

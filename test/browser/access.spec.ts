@@ -43,7 +43,7 @@ async function auditSheet(page, testId) {
 
 const overlaps = page =>
   page
-    .locator('[data-testid^=pill-], [data-testid^=spotter-], [role=img]')
+    .locator('[data-testid^=pill-], [data-testid^=spotter-]')
     .evaluateAll(parts => {
       const boxes = parts.map(part => part.getBoundingClientRect());
       const meet = (a, b) =>

@@ -21,7 +21,13 @@ export function fakeCompass() {
     Compass,
     emit(reading: Partial<CompassReading> & { headingDeg: number }) {
       for (const { onReading } of [...mounted]) {
-        onReading({ accuracyDeg: 10, pitchDeg: 0, rollDeg: 0, ...reading });
+        onReading({
+          accuracyDeg: 10,
+          pitchDeg: 0,
+          rollDeg: 0,
+          takenAt: performance.now(),
+          ...reading,
+        });
       }
     },
     running: () => mounted.size,

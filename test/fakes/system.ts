@@ -28,11 +28,11 @@ export function fakeFiles(bundle: Record<string, string>) {
   };
 }
 
-/** Follows the test runner's timers, and can be set wrong like a phone's. */
+/** Follows the test runner's timers, and its date can be set wrong like a phone's. */
 export function fakeClock(): Clock & { offsetMs: number } {
   const fake = {
     offsetMs: 0,
-    now: () => Date.now() + fake.offsetMs,
+    now: () => performance.now(),
     wallTime: () => Date.now() + fake.offsetMs,
     after(delayMs: number, run: () => void) {
       const timer = setTimeout(run, delayMs);

@@ -10,6 +10,26 @@ export function placeAt(bearingDeg, meters, from = BOAT) {
   return { lat: lat2, lon: lon2 };
 }
 
+/** Meters east and north of the boat. */
+export const offset = (east, north) =>
+  placeAt((Math.atan2(east, north) * 180) / Math.PI, Math.hypot(east, north));
+
+/** An outline and then its islands, each as "east,north" corners in meters from the boat. */
+export function shorelineOf(...rings) {
+  const toRing = text => {
+    const corners = text
+      .split(' ')
+      .map(corner => offset(...corner.split(',').map(Number)));
+    return [...corners, corners[0]].map(({ lat, lon }) => [lon, lat]);
+  };
+  return { type: 'MultiPolygon', coordinates: [rings.map(toRing)] };
+}
+
+/** Open water, but for a point 200 m north and 300 m deep, which reaches in from the west to 100 m east. */
+export const POINT_OF_LAND = shorelineOf(
+  '-900,-900 900,-900 900,900 -900,900 -900,500 100,500 100,200 -900,200',
+);
+
 export const AGENCIES = [
   { id: 'north', name: 'North Stays', shortName: 'North', color: '#E69F00' },
   { id: 'south', name: 'South Homes', color: '#56B4E9' },

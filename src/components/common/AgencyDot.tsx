@@ -2,11 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { corner, palette } from '../../theme';
 import type { Agency } from '../../types/catalog';
 
-export default function AgencyDot({ agency }: { agency: Agency }) {
+export default function AgencyDot({
+  agency,
+  small,
+}: {
+  agency: Agency;
+  small?: boolean;
+}) {
   return (
     <View
       testID={`dot-${agency.id}`}
-      style={[styles.dot, { backgroundColor: agency.color }]}
+      style={[
+        styles.dot,
+        small && styles.small,
+        { backgroundColor: agency.color },
+      ]}
     />
   );
 }
@@ -20,4 +30,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: palette.text,
   },
+  small: { width: 8, height: 8 },
 });

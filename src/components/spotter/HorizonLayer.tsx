@@ -1,4 +1,4 @@
-/** What rides on the horizon: the center mark and, with no camera picture, a dusk sky and water. */
+/** What rides on the horizon: the center mark, its brackets and, with no camera picture, a dusk sky and water. */
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -8,13 +8,20 @@ import Animated, {
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { palette } from '../../theme';
 import type { Horizon } from '../../types/placement';
+import Bracket, { type BracketProps } from './Bracket';
 
-interface HorizonLayerProps {
+interface HorizonLayerProps extends Omit<BracketProps, 'side'> {
   horizon: Pick<SharedValue<Horizon>, 'get'>;
   gradient: boolean;
+  brackets: boolean;
 }
 
-function HorizonLayer({ horizon, gradient }: HorizonLayerProps) {
+function HorizonLayer({
+  horizon,
+  gradient,
+  brackets,
+  ...bracket
+}: HorizonLayerProps) {
   const tilt = useAnimatedStyle(() => {
     const { drop, rollDeg } = horizon.get();
     return {
@@ -46,6 +53,8 @@ function HorizonLayer({ horizon, gradient }: HorizonLayerProps) {
         </Svg>
       )}
       <View style={styles.centerMark} />
+      {brackets && <Bracket side="left" {...bracket} />}
+      {brackets && <Bracket side="right" {...bracket} />}
     </Animated.View>
   );
 }

@@ -1,48 +1,58 @@
 /** Every marker, with all stems beneath all pills. */
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useSignal from '../../hooks/common/useSignal';
 import type { Agency, Property } from '../../types/catalog';
+import type { Signal } from '../../types/devices';
 import type { Size } from '../../types/placement';
-import type { ChoosePill, ShownMarker } from '../../types/spotter';
+import type { PressPill, ShownMarker } from '../../types/spotter';
 import Pill from './Pill';
 import Stem from './Stem';
 
 interface MarkerFieldProps {
-  markers: ShownMarker[];
+  shown: Signal<ShownMarker[]>;
   pill: Size;
   faded: boolean;
   agencyOf: (property: Property) => Agency;
-  choose: ChoosePill;
+  press: PressPill;
 }
 
 function MarkerField({
-  markers,
+  shown,
   pill,
   faded,
   agencyOf,
-  choose,
+  press,
 }: MarkerFieldProps) {
+  const markers = useSignal(shown);
   return (
     <View
       testID="markers"
+      // Otherwise Android fades each layer apart, and stems show through the words.
+      needsOffscreenAlphaCompositing={faded}
       style={[StyleSheet.absoluteFill, styles.field, faded && styles.faded]}
     >
-      {markers.map(({ property: { id }, place, focused }) => (
-        <Stem
-          key={id}
-          id={id}
-          place={place}
-          focused={focused}
-          pillHeight={pill.height}
-        />
-      ))}
+      {markers.map(
+        ({ property: { id }, place, named, inSight, gone }) =>
+          inSight &&
+          !gone && (
+            <Stem
+              key={id}
+              id={id}
+              place={place}
+              named={named}
+              pillHeight={pill.height}
+            />
+          ),
+      )}
       {markers.map(marker => (
         <Pill
           key={marker.property.id}
           {...marker}
           {...pill}
           agency={agencyOf(marker.property)}
-          choose={choose}
+          faded={faded}
+          press={press}
         />
       ))}
     </View>

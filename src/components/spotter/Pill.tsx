@@ -6,36 +6,37 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { PILL_GAP } from '../../services/placement/stage';
+import { PILL_GAP } from '../../services/placement/projection/stage';
 import { bedroomsText, countText, spokenRental } from '../../services/wording';
-import { corner, palette, space, TOUCH_TARGET } from '../../theme';
+import { corner, palette, TOUCH_TARGET } from '../../theme';
 import type { Agency } from '../../types/catalog';
 import type { Size } from '../../types/placement';
-import type { ChoosePill, ShownMarker } from '../../types/spotter';
+import type { PressPill, ShownMarker } from '../../types/spotter';
 import AgencyDot from '../common/AgencyDot';
 import Type from '../common/Type';
 import PillTarget from './PillTarget';
 
 interface PillProps extends ShownMarker, Size {
   agency: Agency;
-  choose: ChoosePill;
+  faded: boolean;
+  press: PressPill;
 }
 
-/** The "+N" tab's share of the pill's width. Its target is wider. */
-const TAB_SHARE = 0.26;
-const INSET = 6;
+const INSET = 3;
 const FADE_IN_MS = 120;
 
 function Pill({
   property,
   agency,
   distance,
+  inSight,
+  faded,
   more,
-  focused,
+  named,
   place,
   width,
   height,
-  choose,
+  press,
 }: PillProps) {
   const [pressed, setPressed] = useState(false);
   const opacity = useSharedValue(0);
@@ -50,7 +51,10 @@ function Pill({
       transform: [{ translateX: left }, { translateY: top - PILL_GAP / 2 }],
     };
   });
-  const tab = { width: more > 0 ? width * TAB_SHARE : 0 };
+  // At half strength, only bold white on black can still be read.
+  const plainInk = inSight ? 'text' : 'textSoft';
+  const color = faded ? 'white' : plainInk;
+  const small = faded ? 'chip' : 'hint';
 
   return (
     <Animated.View
@@ -60,38 +64,56 @@ function Pill({
       <View
         style={[
           styles.face,
-          focused && styles.focused,
+          !inSight && styles.hidden,
+          faded && styles.faded,
+          named && styles.named,
           pressed && styles.pressed,
         ]}
       />
       <PillTarget
-        label={spokenRental(property, agency, distance)}
-        choose={() => choose(property, 'rental')}
+        label={spokenRental(property, agency, distance, !inSight)}
+        press={() => press(property, 'rental')}
         onPressedChange={setPressed}
-        style={[styles.rental, { paddingRight: tab.width || INSET }]}
+        style={styles.rental}
       >
-        <Type kind="pill" numberOfLines={1} overlay>
+        <Type
+          kind={inSight ? 'pill' : 'chip'}
+          color={color}
+          numberOfLines={1}
+          overlay
+        >
           {bedroomsText(property.bedrooms)}{' '}
-          <Type kind="hint" overlay>
+          <Type kind={small} color={color} overlay>
             {distance}
           </Type>
         </Type>
         <View style={styles.agency}>
-          <AgencyDot agency={agency} />
-          <Type kind="hint" numberOfLines={1} overlay style={styles.agencyName}>
-            {agency.shortName ?? agency.name}
+          <AgencyDot agency={agency} small={!inSight} />
+          <Type
+            kind="hint"
+            color={color}
+            numberOfLines={1}
+            overlay
+            style={styles.agencyName}
+          >
+            {inSight ? (agency.shortName ?? agency.name) : 'Behind shore'}
           </Type>
         </View>
       </PillTarget>
       {more > 0 && (
         <PillTarget
           label={`${countText(more, 'more rental')} by ${property.title}`}
-          choose={() => choose(property, 'more')}
+          press={() => press(property, 'more')}
           onPressedChange={setPressed}
           style={styles.more}
         >
-          <View style={[styles.tab, tab]}>
-            <Type kind="chip" color="action" numberOfLines={1} overlay>
+          <View style={styles.tab}>
+            <Type
+              kind="chip"
+              color={inSight && !faded ? 'action' : color}
+              numberOfLines={1}
+              overlay
+            >
               +{more}
             </Type>
           </View>
@@ -104,7 +126,13 @@ function Pill({
 export default memo(Pill);
 
 const styles = StyleSheet.create({
-  pill: { position: 'absolute', top: 0, left: 0, userSelect: 'none' },
+  pill: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    flexDirection: 'row',
+    userSelect: 'none',
+  },
   face: {
     position: 'absolute',
     top: PILL_GAP / 2,
@@ -113,10 +141,16 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: corner.button,
     borderWidth: 1,
-    borderColor: palette.textFaint,
+    borderColor: palette.text,
     backgroundColor: palette.page,
   },
-  focused: { borderWidth: 2, borderColor: palette.action },
+  hidden: {
+    borderStyle: 'dashed',
+    borderColor: palette.textFaint,
+    backgroundColor: palette.veil,
+  },
+  faded: { backgroundColor: palette.black },
+  named: { borderWidth: 2, borderColor: palette.action },
   pressed: { backgroundColor: palette.border },
   rental: {
     flex: 1,
@@ -128,21 +162,19 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: INSET,
   },
   agencyName: { flexShrink: 1 },
+  // Its target takes in the gap to the next pill, and none of the rental's words.
   more: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: 0,
-    minWidth: TOUCH_TARGET,
-    alignItems: 'flex-end',
+    width: TOUCH_TARGET,
+    marginRight: -PILL_GAP,
+    paddingRight: PILL_GAP,
     justifyContent: 'center',
   },
   tab: {
     alignItems: 'center',
-    paddingVertical: INSET,
+    paddingVertical: 6,
     borderLeftWidth: 1,
     borderColor: palette.border,
   },

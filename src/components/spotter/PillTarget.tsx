@@ -7,7 +7,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 interface PillTargetProps {
   label: string;
-  choose: () => () => void;
+  press: () => (lifted: boolean) => void;
   onPressedChange: (pressed: boolean) => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -17,29 +17,30 @@ const ACTIVATE = [{ name: 'activate' }];
 
 export default function PillTarget({
   label,
-  choose,
+  press,
   onPressedChange,
   style,
   children,
 }: PillTargetProps) {
-  const chosen = useRef<() => void>(null);
+  const onEnd = useRef<(lifted: boolean) => void>(null);
+  function end(lifted: boolean) {
+    onEnd.current?.(lifted);
+    onPressedChange(false);
+  }
   return (
     <View
       accessible
       role="button"
       aria-label={label}
       accessibilityActions={ACTIVATE}
-      onAccessibilityAction={() => choose()()}
+      onAccessibilityAction={() => press()(true)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={() => {
-        chosen.current = choose();
+        onEnd.current = press();
         onPressedChange(true);
       }}
-      onResponderRelease={() => {
-        chosen.current?.();
-        onPressedChange(false);
-      }}
-      onResponderTerminate={() => onPressedChange(false)}
+      onResponderRelease={() => end(true)}
+      onResponderTerminate={() => end(false)}
       style={style}
     >
       {children}

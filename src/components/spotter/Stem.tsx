@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { corner, palette } from '../../theme';
 import type { ShownMarker } from '../../types/spotter';
 
-interface StemProps extends Pick<ShownMarker, 'place' | 'focused'> {
+interface StemProps extends Pick<ShownMarker, 'place' | 'named'> {
   id: string;
   pillHeight: number;
 }
@@ -15,30 +15,29 @@ const DRAWN_LENGTH = 100;
 const THICKNESS = 2;
 const FOOT = 8;
 
-function Stem({ id, place, focused, pillHeight }: StemProps) {
+function Stem({ id, place, named, pillHeight }: StemProps) {
   const line = useAnimatedStyle(() => {
-    const { x, top, spotX, spotY } = place.get();
-    const y = top + pillHeight / 2;
+    const { x, y, top } = place.get();
+    const length = y - top - pillHeight / 2;
     return {
       transform: [
-        { translateX: (x + spotX) / 2 },
-        { translateY: (y + spotY) / 2 },
-        { rotate: `${Math.atan2(x - spotX, spotY - y).toFixed(4)}rad` },
-        { scaleY: Math.hypot(x - spotX, spotY - y) / DRAWN_LENGTH },
+        { translateX: x },
+        { translateY: y - length / 2 },
+        { scaleY: length / DRAWN_LENGTH },
       ],
     };
   });
   const foot = useAnimatedStyle(() => {
-    const { spotX, spotY } = place.get();
-    return { transform: [{ translateX: spotX }, { translateY: spotY }] };
+    const { x, y } = place.get();
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
 
   return (
     <>
-      <Animated.View style={[styles.line, focused && styles.focused, line]} />
+      <Animated.View style={[styles.line, named && styles.named, line]} />
       <Animated.View
         testID={`spot-${id}`}
-        style={[styles.foot, focused && styles.focused, foot]}
+        style={[styles.foot, named && styles.named, foot]}
       />
     </>
   );
@@ -70,5 +69,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.text,
     pointerEvents: 'none',
   },
-  focused: { backgroundColor: palette.action },
+  named: { backgroundColor: palette.action },
 });

@@ -1,47 +1,40 @@
-/** The foot of the Spotter: the way out of Preview, Align, and the card beneath them. */
-import type { ReactNode } from 'react';
+/** The chips above the card: the way out of Preview, and Align. */
 import { StyleSheet, View } from 'react-native';
-import type { Alignment } from '../../hooks/spotter/useAlignment';
-import { offsetText } from '../../services/wording';
+import useSignal from '../../hooks/common/useSignal';
+import type { AlignReadout } from '../../services/spotter/readouts';
 import { space } from '../../theme';
+import type { Signal } from '../../types/devices';
 import Chip from '../common/Chip';
-import AlignCard from './AlignCard';
 
 interface ThumbControlsProps {
-  alignment: Alignment;
+  readout: Signal<AlignReadout>;
+  onAlign: () => void;
   /** Given only in Preview. */
   onLeavePreview?: () => void;
-  children: ReactNode;
 }
 
 export default function ThumbControls({
-  alignment,
+  readout,
+  onAlign,
   onLeavePreview,
-  children,
 }: ThumbControlsProps) {
-  if (alignment.editing) {
-    return <AlignCard {...alignment} />;
-  }
-  const aligned = alignment.deg !== 0;
+  const { correction } = useSignal(readout);
   return (
-    <>
-      <View style={styles.chips}>
+    <View style={styles.chips}>
+      <Chip
+        label={correction ? `Align ${correction}` : 'Align'}
+        icon="arrow-left-right"
+        active={correction !== null}
+        onPress={onAlign}
+      />
+      {onLeavePreview && (
         <Chip
-          label={aligned ? `Align ${offsetText(alignment.deg)}` : 'Align'}
-          icon="arrow-left-right"
-          active={aligned}
-          onPress={alignment.begin}
+          label="Back to live GPS"
+          icon="crosshairs-gps"
+          onPress={onLeavePreview}
         />
-        {onLeavePreview && (
-          <Chip
-            label="Back to live GPS"
-            icon="crosshairs-gps"
-            onPress={onLeavePreview}
-          />
-        )}
-      </View>
-      {children}
-    </>
+      )}
+    </View>
   );
 }
 

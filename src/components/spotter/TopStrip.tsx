@@ -1,17 +1,19 @@
 /** Heading, GPS quality, Preview and Filters. */
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useSignal from '../../hooks/common/useSignal';
 import useOverlayTextScale from '../../hooks/spotter/useOverlayTextScale';
-import { CONTROLS } from '../../services/placement/stage';
-import type { Readout } from '../../services/spotterReadout';
+import { CONTROLS } from '../../services/placement/projection/stage';
+import type { StripReadout } from '../../services/spotter/readouts';
 import { palette, space } from '../../theme';
+import type { Signal } from '../../types/devices';
 import Badge from '../common/Badge';
 import Chip from '../common/Chip';
 import FiltersChip from '../common/FiltersChip';
 import Type from '../common/Type';
 
 interface TopStripProps {
-  readout: Readout;
+  readout: Signal<StripReadout>;
   preview: boolean;
   activeFilters: number;
   onPreviewChange: (preview: boolean) => void;
@@ -20,6 +22,34 @@ interface TopStripProps {
 
 const HEADING_WIDTH = 84;
 
+function Readings({
+  readout,
+  preview,
+}: Pick<TopStripProps, 'readout' | 'preview'>) {
+  const { heading, accuracy, vague, weak } = useSignal(readout);
+  const minWidth = HEADING_WIDTH * useOverlayTextScale();
+  const flag = preview ? 'PREVIEW' : weak && 'Weak GPS';
+  return (
+    <View style={[styles.readings, { minWidth }]}>
+      <Type kind="title" numberOfLines={1} overlay style={styles.heading}>
+        {heading ?? 'No heading'}
+      </Type>
+      {flag ? (
+        <Badge text={flag} color="caution" />
+      ) : (
+        <Type
+          kind="hint"
+          color={vague ? 'caution' : 'textSoft'}
+          numberOfLines={1}
+          overlay
+        >
+          {accuracy ? `GPS ${accuracy}` : 'No GPS'}
+        </Type>
+      )}
+    </View>
+  );
+}
+
 export default function TopStrip({
   readout,
   preview,
@@ -27,32 +57,10 @@ export default function TopStrip({
   onPreviewChange,
   onFiltersPress,
 }: TopStripProps) {
-  const { heading, accuracy, weakGps } = readout;
-  const textScale = useOverlayTextScale();
-  const flag = preview ? 'PREVIEW' : weakGps && 'Weak GPS';
   return (
     <View style={[styles.backing, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={styles.strip}>
-        <View
-          style={[styles.readings, { minWidth: HEADING_WIDTH * textScale }]}
-        >
-          <Type
-            kind="title"
-            numberOfLines={1}
-
-            overlay
-            style={styles.heading}
-          >
-            {heading ?? 'No heading'}
-          </Type>
-          {flag ? (
-            <Badge text={flag} color="caution" />
-          ) : (
-            <Type kind="hint" color="textSoft" numberOfLines={1} overlay>
-              {accuracy ? `GPS ${accuracy}` : 'No GPS'}
-            </Type>
-          )}
-        </View>
+        <Readings readout={readout} preview={preview} />
         <Chip
           label="Preview"
           role="switch"

@@ -1,5 +1,5 @@
 /** What each of the Spotter's banners and panels says, and what it offers. */
-import type { BannerKind, PanelKind } from '../../services/spotterNotice';
+import type { BannerKind, PanelKind } from '../../services/spotter/notice';
 import type { Message } from '../common/Banner';
 import { EMPTY_MESSAGES } from '../common/emptyMessages';
 
@@ -53,10 +53,20 @@ export const BANNERS: Record<BannerKind, Message & { remedy?: Remedy }> = {
     hint: 'Preview puts you on the water.',
     remedy: 'preview',
   },
-  pointedAway: {
-    icon: 'cellphone',
+  lowered: {
+    icon: 'arrow-up',
     title: 'Raise the phone to the shore',
-    hint: 'Hold it upright, with the camera toward the houses.',
+    hint: 'Hold it level, with the camera toward the houses.',
+  },
+  raised: {
+    icon: 'arrow-down',
+    title: 'Lower the phone to the shore',
+    hint: 'Hold it level, with the camera toward the houses.',
+  },
+  sideways: {
+    icon: 'phone-rotate-portrait',
+    title: 'Hold the phone upright',
+    hint: 'The labels stack above the shore.',
   },
   noCompass: {
     icon: 'compass-off-outline',
@@ -72,6 +82,7 @@ export const BANNERS: Record<BannerKind, Message & { remedy?: Remedy }> = {
     icon: 'crosshairs-question',
     title: 'Finding your position',
     hint: 'GPS needs open sky, and Location turned on.',
+    remedy: 'preview',
   },
   cameraFailed: {
     icon: 'camera-off-outline',
@@ -83,5 +94,6 @@ export const BANNERS: Record<BannerKind, Message & { remedy?: Remedy }> = {
     icon: 'home-search-outline',
     title: 'No rentals in range',
     hint: 'The Spotter reaches 1.9 mi. The Map shows them all.',
+    remedy: 'preview',
   },
 };

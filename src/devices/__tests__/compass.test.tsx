@@ -2,6 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import CompassHeading from 'react-native-compass-heading';
 import { makeMutable, useAnimatedSensor } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { rental } from '../../../test/support/fixtures';
 import { expectWithin, rig } from '../../../test/support/rig';
 import { signedDeg } from '../../services/geometry';
@@ -17,6 +18,11 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useAnimatedSensor: jest.fn(),
 }));
+
+jest.mock('react-native-worklets', () => {
+  const worklets = jest.requireActual('react-native-worklets');
+  return { ...worklets, scheduleOnRN: jest.fn(worklets.scheduleOnRN) };
+});
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -89,7 +95,7 @@ test('Magnetic north: at magnetic 9.5°, a house due north is in the middle', ()
     rig([rental('a', 0, 200)])
       .fix()
       .face(headingDeg)
-      .next().markers[0].x,
+      .next().markers[0].foot.x,
     195,
     2,
   );
@@ -134,6 +140,23 @@ test.each([
   },
 );
 
+test.each([40, -1])(
+  'A disturbance is learned: on iOS, one at accuracy %d leaves no trace',
+  accuracy => {
+    const fusion = new HeadingFusion();
+    fusion.addHeading({ heading: 120, accuracy }, 0);
+    for (let now = 0; now < 10_000; now += 20) {
+      fusion.addRotation(rawRotation(90), now);
+    }
+    fusion.addHeading({ heading: 90, accuracy: 10 }, 10_000);
+    expectWithin(
+      fusion.addRotation(rawRotation(90), 10_000).headingDeg,
+      80.5,
+      0.1,
+    );
+  },
+);
+
 test('a stop waits for a pending start, and nothing is heard in between', async () => {
   CompassHeading.start.mockReturnValueOnce(
     new Promise(resolve => setTimeout(resolve, 80)),
@@ -164,4 +187,25 @@ test('the rotation left from an earlier run is never reported', async () => {
   sensor.set(rawRotation(90, 7));
   await flush();
   expect(pitches).toEqual([0, 7]);
+});
+
+test('a reading is stamped as it is sensed, however late it is delivered', async () => {
+  const sensor = makeMutable(rawRotation(0));
+  useAnimatedSensor.mockReturnValue({ sensor });
+  CompassHeading.start.mockImplementationOnce((_threshold, listener) =>
+    listener({ heading: 90, accuracy: 5 }),
+  );
+  const ages = [];
+  await render(
+    <PhoneCompass
+      onReading={({ takenAt }) => ages.push(performance.now() - takenAt)}
+    />,
+  );
+  await flush();
+  scheduleOnRN.mockImplementationOnce((run, ...values) =>
+    setTimeout(run, 400, ...values),
+  );
+  sensor.set(rawRotation(90));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(ages).toEqual([0, 400]);
 });

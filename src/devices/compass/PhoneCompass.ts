@@ -1,5 +1,6 @@
 /** The back camera's true heading, pitch and roll. */
 import { memo, useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import {
   IOSReferenceFrame,
   SensorType,
@@ -16,7 +17,8 @@ import { watchHeading } from './watchHeading';
 function PhoneCompass({ onReading }: CompassProps) {
   const [fusion] = useState(() => new HeadingFusion());
   const { sensor } = useAnimatedSensor(SensorType.ROTATION, {
-    interval: 20,
+    // Android drops any sample that comes early, which would halve the rate.
+    interval: Platform.OS === 'android' ? 10 : 20,
     adjustToInterfaceOrientation: false,
     // The default frame has no north.
     iosReferenceFrame: IOSReferenceFrame.XMagneticNorthZVertical,
@@ -27,7 +29,8 @@ function PhoneCompass({ onReading }: CompassProps) {
     [onReading],
   );
   const onRotation = useCallback(
-    (rotation: Rotation) => report(fusion.addRotation(rotation, Date.now())),
+    (rotation: Rotation, takenAt: number) =>
+      report(fusion.addRotation(rotation, takenAt)),
     [fusion, report],
   );
 
@@ -36,13 +39,16 @@ function PhoneCompass({ onReading }: CompassProps) {
     (rotation, previous) => {
       // The first value is whatever the sensor held when it last ran.
       if (previous !== null) {
-        scheduleOnRN(onRotation, rotation);
+        // The UI thread keeps time while the JS thread stalls, and on the same clock.
+        scheduleOnRN(onRotation, rotation, performance.now());
       }
     },
   );
   useEffect(
     () =>
-      watchHeading(heading => report(fusion.addHeading(heading, Date.now()))),
+      watchHeading(heading =>
+        report(fusion.addHeading(heading, performance.now())),
+      ),
     [fusion, report],
   );
 

@@ -1,6 +1,7 @@
 /** Joins the rotation sensor's quick attitude with the compass library's accuracy and north. */
 import { Platform } from 'react-native';
 import { DECLINATION_DEG } from '../../constants/lake';
+import { POOR_COMPASS_DEG } from '../../constants/spotter';
 import { clamp, compassDeg, signedDeg } from '../../services/geometry';
 import type { CompassReading } from '../../types/sensors';
 import { cameraAttitude, type Rotation } from './attitude';
@@ -19,11 +20,11 @@ const MISSING_MS = 1000;
 const PULL_MS = 5000;
 const NEAR_LEVEL_DEG = 20;
 
-function accuracyDegOf({ accuracy }: LibraryHeading): number | null {
+function accuracyDegOf({ heading, accuracy }: LibraryHeading): number | null {
   if (Platform.OS === 'android') {
     return ANDROID_ACCURACY_DEG[accuracy] ?? null;
   }
-  return accuracy < 0 ? null : accuracy;
+  return accuracy < 0 || heading < 0 ? null : accuracy;
 }
 
 const toTrue = (magneticDeg: number) =>
@@ -47,6 +48,7 @@ export class HeadingFusion {
           accuracyDeg,
           pitchDeg: 0,
           rollDeg: 0,
+          takenAt: now,
         };
   }
 
@@ -72,7 +74,7 @@ export class HeadingFusion {
       Platform.OS === 'ios' &&
       nearLevel &&
       library &&
-      library.accuracyDeg !== null
+      (library.accuracyDeg ?? Infinity) <= POOR_COMPASS_DEG
     ) {
       const miss = signedDeg(library.magneticDeg - magneticDeg - this.pullDeg);
       this.pullDeg += (miss * elapsedMs) / PULL_MS;
@@ -83,6 +85,7 @@ export class HeadingFusion {
       accuracyDeg,
       pitchDeg,
       rollDeg,
+      takenAt: now,
     };
   }
 }

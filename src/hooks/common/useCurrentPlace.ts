@@ -1,22 +1,22 @@
-import { useCallback, useEffect, useState } from 'react';
-import { PositionTracker } from '../../services/placement/positionTracker';
-import type { Fix } from '../../types/sensors';
+import { useEffect, useReducer, useState } from 'react';
+import type { Position } from '../../types/pose';
 import useDevices from './useDevices';
-import useFixes from './useFixes';
+import useGps from './useGps';
 
-/** The newest believable fix, or null while the GPS is off or has nothing yet. */
-export default function useCurrentPlace(wanted: boolean): Fix | null {
+/** While the GPS is silent, its position's accuracy keeps worsening. */
+const RECHECK_MS = 2000;
+
+/** Where the phone is, or null while the GPS is off or has nothing recent. */
+export default function useCurrentPlace(wanted: boolean): Position | null {
   const { clock } = useDevices();
-  const [tracker] = useState(() => new PositionTracker());
-  const [latest, setLatest] = useState<Fix | null>(null);
-  const onFix = useCallback(
-    (fix: Fix) => {
-      tracker.add(fix, clock.now());
-      setLatest(tracker.latest);
-    },
-    [tracker, clock],
-  );
-  const running = useFixes(wanted, onFix);
-  useEffect(() => () => setLatest(null), [running]);
-  return running ? latest : null;
+  const [checks, recheck] = useReducer((count: number) => count + 1, 0);
+  const { gps, running } = useGps(wanted, recheck);
+  const [position, setPosition] = useState<Position | null>(null);
+
+  useEffect(() => {
+    setPosition(running ? gps.currentPosition() : null);
+    return running ? clock.after(RECHECK_MS, recheck) : undefined;
+  }, [running, checks, gps, clock]);
+
+  return running ? position : null;
 }

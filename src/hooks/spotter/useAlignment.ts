@@ -1,26 +1,30 @@
-/** The user's correction to the compass. It is never saved, because the error changes. */
-import { useCallback, useState } from 'react';
-import { clamp } from '../../services/geometry';
+/** Align's controls. The correction itself is the pose's, and is never saved, because the error changes. */
+import { useCallback, useEffect, useState } from 'react';
+import useDevices from '../common/useDevices';
+import type { Engine } from './useEngine';
 
-const LARGEST_DEG = 45;
-
-export default function useAlignment() {
-  const [deg, setDeg] = useState(0);
+export default function useAlignment(engine: Engine) {
+  const { clock } = useDevices();
   const [editing, setEditing] = useState(false);
+  useEffect(() => engine.showLandmarks(editing), [engine, editing]);
 
   return {
-    deg,
     editing,
-    begin: useCallback(() => setEditing(true), []),
+    begin: () => setEditing(true),
     finish: () => setEditing(false),
-    reset: () => setDeg(0),
+    reset: () => engine.pose.resetAlignment(),
     /** Markers move right when the heading moves left. */
     shiftMarkers: useCallback(
-      (rightDeg: number) =>
-        setDeg(old => clamp(old - rightDeg, -LARGEST_DEG, LARGEST_DEG)),
-      [],
+      (rightDeg: number) => {
+        const now = clock.now();
+        const { attitude } = engine.pose.read(now);
+        if (attitude) {
+          engine.pose.alignTo(attitude.headingDeg - rightDeg, now);
+        }
+      },
+      [engine, clock],
     ),
   };
 }
 
-export type Alignment = ReturnType<typeof useAlignment>;
+export type AlignControls = ReturnType<typeof useAlignment>;

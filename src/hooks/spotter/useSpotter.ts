@@ -1,60 +1,54 @@
-/** The running Spotter: sensors in, and out come markers, a readout and taps on pills. */
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { shallowEqual } from 'react-redux';
-import { readFrame } from '../../services/spotterReadout';
+/** The running Spotter: the compass in, and out come markers, readouts and ways to open a rental. */
+import { useCallback, useEffect, useRef } from 'react';
 import type { Property } from '../../types/catalog';
-import type { Frame, Stage } from '../../types/placement';
-import type { ChoosePill } from '../../types/spotter';
+import type { Candidate, Stage } from '../../types/placement';
+import type { CompassReading } from '../../types/sensors';
 import useDevices from '../common/useDevices';
-import useGlidingMarkers from './useGlidingMarkers';
 import useOpenRentals from '../common/useOpenRentals';
-import usePlacement from './usePlacement';
-
-/** A sensor that is silent for less than this is starting, not missing. */
-const WARM_UP_MS = 1500;
+import type { Engine } from './useEngine';
+import useHorizonMarks from './useHorizonMarks';
+import useMarkers from './useMarkers';
+import useReadouts from './useReadouts';
+import useRefresh from './useRefresh';
 
 export default function useSpotter(
+  engine: Engine,
   stage: Stage,
   preview: boolean,
-  alignmentDeg: number,
 ) {
   const { clock } = useDevices();
   const openRentals = useOpenRentals();
-  const { show, ...gliding } = useGlidingMarkers();
-  const [readout, setReadout] = useState(() => readFrame(null, false));
-  const newest = useRef<Frame<Property>>(null);
-  const warmedUp = useRef(false);
-
-  useEffect(
-    () => clock.after(WARM_UP_MS, () => (warmedUp.current = true)),
-    [clock],
+  const open = useCallback(
+    (rentals: readonly Property[]) => {
+      const hidden = rentals.filter(rental => !engine.isInSight(rental));
+      openRentals(rentals, { preview, hiddenIds: hidden.map(({ id }) => id) });
+    },
+    [engine, openRentals, preview],
   );
 
-  const onCompassReading = usePlacement({
-    stage,
-    preview,
-    alignmentDeg,
-    onFrame(frame) {
-      newest.current = frame;
-      show(frame);
-      const next = readFrame(frame, warmedUp.current);
-      if (!shallowEqual(readout, next)) {
-        setReadout(next);
-      }
-    },
+  const markers = useMarkers(open);
+  const marks = useHorizonMarks();
+  const readouts = useReadouts(preview);
+  const candidates = useRef<Candidate<Property>[]>([]);
+  useRefresh(now => {
+    const frame = engine.refresh(stage, now);
+    candidates.current = frame.answer.candidates;
+    [markers, marks, readouts].forEach(({ show }) => show(frame));
   });
 
-  const choosePill = useCallback<ChoosePill>(
-    (property, part) => {
-      const marker = newest.current?.markers.find(
-        ({ house }) => house === property,
-      );
-      const behind = part === 'more' && marker ? marker.folded : [];
-      return () =>
-        openRentals([property, ...behind], { preview, hiddenIds: [] });
-    },
-    [openRentals, preview],
+  useEffect(() => () => engine.pose.interruptCompass(), [engine]);
+  const onCompassReading = useCallback(
+    (reading: CompassReading) =>
+      engine.pose.addCompassReading(reading, clock.now()),
+    [engine, clock],
   );
 
-  return { ...gliding, readout, choosePill, onCompassReading };
+  return {
+    markers,
+    marks,
+    readouts,
+    open,
+    getCandidates: () => candidates.current.flatMap(({ matches }) => matches),
+    onCompassReading,
+  };
 }

@@ -1,7 +1,10 @@
 /** Measures the room that the controls and any banner leave for pills. */
 import { useMemo } from 'react';
-import { fieldOfView } from '../../services/placement/fieldOfView';
-import { buildStage, CONTROLS } from '../../services/placement/stage';
+import { fieldOfView } from '../../services/placement/projection/fieldOfView';
+import {
+  buildStage,
+  CONTROLS,
+} from '../../services/placement/projection/stage';
 import type { Size } from '../../types/placement';
 import type { CameraOptics } from '../../types/sensors';
 import useLayoutSize from '../common/useLayoutSize';

@@ -1,104 +1,145 @@
-/** The placement engine: readings in, frames out. It has no clock and does no I/O. */
-import { POOR_COMPASS_DEG, REFRESH_MS } from '../../constants/spotter';
-import type { LatLon } from '../../types/geo';
-import type { Frame, House, Stage } from '../../types/placement';
-import type { CompassReading, Fix } from '../../types/sensors';
-import { isWeakFix } from '../fixQuality';
-import { compassDeg } from '../geometry';
-import { AttitudeTracker } from './attitudeTracker';
-import { PositionTracker } from './positionTracker';
-import { SceneComposer } from './sceneComposer';
-import { findHorizon } from './stage';
+/** The placement engine: pose, then layout, then projection. It has no clock and does no I/O. */
+import { REFRESH_MS } from '../../constants/spotter';
+import type { Shoreline } from '../../types/catalog';
+import type { Frame, Placeable, Stage } from '../../types/placement';
+import type { Position } from '../../types/pose';
+import { lengthOf, toPlane } from '../geometry';
+import { layOut, LEEWAY_M, type Layout } from './layout/layOut';
+import { toShore, type Shore } from './layout/shore';
+import { filterSites, toSites, type Site } from './layout/sites';
+import { PoseTracker } from './pose/poseTracker';
+import { findFraming, type Framing } from './projection/framing';
+import { EMPTY_SCENE, project } from './projection/project';
+import { gridFor } from './projection/rows';
 
-/** The horizon is lost at the view's edge, and found again this far from its middle. */
-const HORIZON_LOST = 0.5;
-const HORIZON_FOUND = 0.4;
+/** A layout stands until the boat has gone this far and this long, either slowly or fast. */
+const LAYOUT_LIVES = [
+  { meters: 5, ms: 3000 },
+  { meters: 10, ms: 1000 },
+];
 
-export class PlacementEngine<H extends House> {
-  /** Added to the compass's heading: the user's own correction. */
-  alignmentDeg = 0;
-  private attitude = new AttitudeTracker();
-  private position = new PositionTracker();
-  private composer = new SceneComposer<H>([]);
-  private mooring: LatLon | null = null;
-  private pointedAway = false;
-  private refreshedAt = -Infinity;
-  private attitudeStart: number | undefined;
-  private positionStart: number | LatLon | undefined;
+/** What shows before the first refresh. */
+export const BLANK_FRAME: Frame<never> = {
+  ...EMPTY_SCENE,
+  glideMs: 0,
+  horizon: { drop: 0, rollDeg: 0 },
+  posture: 'level',
+  position: null,
+  attitude: null,
+};
 
-  setHouses(houses: readonly H[]): void {
-    this.composer = new SceneComposer(houses);
+export class PlacementEngine<P extends Placeable> {
+  private readonly shore: Shore | null;
+  private readonly allSites: Site<P>[];
+  private sites: Site<P>[];
+  private withLandmarks = false;
+  private layout: Layout<P> | null = null;
+  private laidOutFor: { stage: Stage; rowCount: number; at: number } | null =
+    null;
+  private framing: Framing | null = null;
+  private frame: Frame<P> = BLANK_FRAME;
+
+  constructor(
+    {
+      properties,
+      shoreline,
+    }: { properties: readonly P[]; shoreline?: Shoreline },
+    readonly pose = new PoseTracker(),
+  ) {
+    this.shore = shoreline ? toShore(shoreline) : null;
+    this.allSites = toSites(properties, this.shore);
+    this.sites = this.allSites;
   }
 
-  /** Holds the position at one place whatever the GPS says or, with null, lets it go. */
-  setFixedPosition(place: LatLon | null): void {
-    this.mooring = place;
-    this.position = new PositionTracker();
+  /** Only these get markers. */
+  setMatches(matches: readonly P[]): void {
+    this.sites = filterSites(this.allSites, new Set(matches));
+    this.laidOutFor = null;
   }
 
-  addCompassReading(reading: CompassReading, now: number): void {
-    this.attitude.add(reading, now);
+  showLandmarks(shown: boolean): void {
+    this.withLandmarks = shown;
+    this.laidOutFor = null;
   }
 
-  addFix(fix: Fix, now: number): void {
-    if (!this.mooring) {
-      this.position.add(fix, now);
-    }
+  /** As of the last refresh. */
+  isInSight(property: P): boolean {
+    return (this.layout?.inSight ?? []).some(({ site }) =>
+      site.matches.includes(property),
+    );
   }
 
   /** Call it every `REFRESH_MS`, with the same `stage` object until the view changes. */
-  refresh(stage: Stage, now: number): Frame<H> {
-    if (now < this.refreshedAt) {
-      // The clock was set back, and every new reading would look out of order.
-      this.attitude = new AttitudeTracker();
-      this.position = new PositionTracker();
-    }
-    this.refreshedAt = now;
+  refresh(stage: Stage, now: number): Frame<P> {
+    const { position, attitude } = this.pose.read(now);
+    const before =
+      position?.startedAt === this.frame.position?.startedAt &&
+      attitude?.startedAt === this.frame.attitude?.startedAt
+        ? this.frame
+        : null;
 
-    const attitude = this.attitude.read(now, REFRESH_MS);
-    const tracked = this.position.read(now + REFRESH_MS);
-    const place = this.mooring ?? tracked?.place ?? null;
+    const framing = findFraming(stage, attitude, before && this.framing);
+    const { markers, counts, answer, ring, landmarks } =
+      position && attitude && framing.posture === 'level'
+        ? project(
+            this.layoutFor(position, stage, framing.rowCount, now),
+            { at: now, position, attitude },
+            framing,
+            (before ?? EMPTY_SCENE).answer,
+          )
+        : EMPTY_SCENE;
 
-    const positionStart = this.mooring ?? tracked?.startedAt;
-    const relocated = positionStart !== this.positionStart;
-    const leapt = relocated || attitude?.startedAt !== this.attitudeStart;
-    this.positionStart = positionStart;
-    this.attitudeStart = attitude?.startedAt;
-    if (relocated) {
-      this.composer.forget();
-    }
-
-    const headingDeg =
-      attitude && compassDeg(attitude.headingDeg + this.alignmentDeg);
-    const horizon = findHorizon(
-      stage,
-      attitude?.pitchDeg ?? 0,
-      attitude?.rollDeg ?? 0,
-    );
-    this.pointedAway =
-      Math.abs(horizon.drop) >
-      stage.height * (this.pointedAway ? HORIZON_FOUND : HORIZON_LOST);
-    const { markers, left, right, focus } =
-      place && headingDeg !== null
-        ? this.composer.compose({ place, headingDeg, horizon }, stage, now)
-        : { markers: [], left: 0, right: 0, focus: null };
-
-    const fix = this.position.latest;
-    return {
+    this.framing = framing;
+    this.frame = {
       markers,
-      left,
-      right,
-      focus,
-      glideMs: leapt ? 0 : REFRESH_MS,
-      horizon,
-      headingDeg,
-      poorCompass: (attitude?.accuracyDeg ?? Infinity) > POOR_COMPASS_DEG,
-      pointedAway: this.pointedAway,
-      position: place,
-      gps: fix && {
-        accuracyM: fix.accuracyM,
-        weak: isWeakFix(fix, now),
-      },
+      counts,
+      answer,
+      ring,
+      landmarks,
+      // After a leap, a glide would sweep labels across other houses.
+      glideMs: before ? REFRESH_MS : 0,
+      horizon: framing.horizon,
+      posture: framing.posture,
+      position,
+      attitude,
     };
+    return this.frame;
+  }
+
+  private layoutFor(
+    position: Position,
+    stage: Stage,
+    rowCount: number,
+    now: number,
+  ): Layout<P> {
+    const { layout, laidOutFor, sites, shore, withLandmarks } = this;
+    const movedM = layout
+      ? lengthOf(toPlane(layout.origin, position))
+      : Infinity;
+    const before = movedM < LEEWAY_M ? layout : null;
+    if (
+      before &&
+      laidOutFor?.stage === stage &&
+      laidOutFor.rowCount === rowCount &&
+      LAYOUT_LIVES.every(
+        ({ meters, ms }) => movedM < meters || now - laidOutFor.at < ms,
+      )
+    ) {
+      return before;
+    }
+    this.laidOutFor = { stage, rowCount, at: now };
+    const showing = [...(before?.rows ?? [])].filter(([site]) =>
+      this.frame.markers.some(({ property }) => property === site.matches[0]),
+    );
+    this.layout = layOut(position, {
+      sites,
+      shore,
+      grid: gridFor(stage, rowCount),
+      withLandmarks,
+      wereInSight: before?.inSight ?? [],
+      showing: new Map(showing),
+    });
+    this.sites = this.layout.sites;
+    return this.layout;
   }
 }

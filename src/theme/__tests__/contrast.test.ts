@@ -18,6 +18,16 @@ test.each(['text', 'textSoft', 'textFaint', 'action', 'caution', 'fault'])(
   },
 );
 
+test('a hidden rental’s pill reaches 4.5:1 over a white sky', () => {
+  const [red, green, blue, alpha] = palette.veil.match(/[\d.]+/g).map(Number);
+  const ground = [red, green, blue]
+    .map(value => Math.round(value * alpha + 255 * (1 - alpha)).toString(16))
+    .join('');
+  expect(
+    luminance(palette.textSoft) / luminance(ground),
+  ).toBeGreaterThanOrEqual(4.5);
+});
+
 test('no text is under 12 points', () => {
   expect(
     Math.min(...Object.values(typeScale).map(({ fontSize }) => fontSize)),

@@ -27,16 +27,20 @@ test('Jitter at rest: the pill moves under 6 points and keeps its row', () => {
 test('it settles on the last reading when the compass goes silent', () => {
   const spotter = facingHouse();
   hold(spotter, t => t / 50, 501);
-  expectWithin(spotter.after(2000).headingDeg, 10, 0.05);
+  expectWithin(spotter.after(2000).attitude.headingDeg, 10, 0.05);
 });
 
-test('it does not trail a pan', () => {
+test('in a pan, it matches a picture that is 40 ms old', () => {
   const spotter = facingHouse();
   const degAt = t => 40 * Math.sin(t / 1000);
   hold(spotter, degAt, 8000).forEach((frame, i) => {
     if (i > 30) {
-      const glideEnd = (i + 2) * frame.glideMs;
-      expectWithin(((frame.headingDeg + 180) % 360) - 180, degAt(glideEnd), 1);
+      const glideEnd = (i + 2) * frame.glideMs - 40;
+      expectWithin(
+        ((frame.attitude.headingDeg + 180) % 360) - 180,
+        degAt(glideEnd),
+        0.4,
+      );
     }
   });
 });
@@ -44,7 +48,7 @@ test('it does not trail a pan', () => {
 test('it calms a noisy compass to a third of its noise', () => {
   const { normal } = seededRandom(4);
   const frames = hold(facingHouse(90), () => 90 + normal(3), 20_000).slice(30);
-  const squares = frames.map(frame => (frame.headingDeg - 90) ** 2);
+  const squares = frames.map(frame => (frame.attitude.headingDeg - 90) ** 2);
   expect(
     Math.sqrt(squares.reduce((a, b) => a + b) / squares.length),
   ).toBeLessThan(1);
@@ -58,26 +62,28 @@ test.each([NaN, Infinity, 40, 180])('one reading of %d moves nothing', wild => {
 test('a reading from the past is ignored', () => {
   const spotter = facingHouse();
   hold(spotter, () => 0, 1000);
-  spotter.engine.addCompassReading(
-    { headingDeg: 10, accuracyDeg: 10, pitchDeg: 0, rollDeg: 0 },
-    500,
+  spotter.engine.pose.addCompassReading(
+    { headingDeg: 10, accuracyDeg: 10, pitchDeg: 0, rollDeg: 0, takenAt: 500 },
+    spotter.now,
   );
-  expect(spotter.after(1000).headingDeg).toBe(0);
+  expect(spotter.after(1000).attitude.headingDeg).toBe(0);
 });
 
 test('a leap that lasts is taken at once, with no sweep', () => {
   const frames = hold(facingHouse(), t => (t < 1000 ? 0 : 120), 2000);
-  expect(new Set(frames.map(frame => frame.headingDeg))).toEqual(
+  expect(new Set(frames.map(frame => frame.attitude.headingDeg))).toEqual(
     new Set([0, 120]),
   );
-  expect(frames.find(frame => frame.headingDeg === 120).glideMs).toBe(0);
+  expect(frames.find(frame => frame.attitude.headingDeg === 120).glideMs).toBe(
+    0,
+  );
 });
 
 test('the horizon drops as the camera rises, and tilts against the roll', () => {
-  const spotWith = tilt => facingHouse(10).face(0, tilt).next().markers[0].spot;
-  expectWithin(spotWith({}).y, 350, 0.01);
-  expectWithin(spotWith({ pitchDeg: 10 }).y, 450, 0.5);
-  expectWithin(spotWith({ pitchDeg: 25 }).x, 308.2, 0.5);
-  expectWithin(spotWith({ rollDeg: 30 }).y, 298.7, 0.5);
-  expectWithin(spotWith({ rollDeg: 30 }).x, 283.9, 0.5);
+  const footWith = tilt => facingHouse(10).face(0, tilt).next().markers[0].foot;
+  expectWithin(footWith({}).y, 350, 0.01);
+  expectWithin(footWith({ pitchDeg: 10 }).y, 450, 0.5);
+  expectWithin(footWith({ pitchDeg: 20 }).x, 304.2, 0.5);
+  expectWithin(footWith({ rollDeg: 30 }).y, 298.7, 0.5);
+  expectWithin(footWith({ rollDeg: 30 }).x, 283.9, 0.5);
 });

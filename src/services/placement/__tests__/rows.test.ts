@@ -1,6 +1,6 @@
 import { seededRandom } from '../../../../scripts/lib/random';
 import { placeAt, rental } from '../../../../test/support/fixtures';
-import { rig } from '../../../../test/support/rig';
+import { changes, expectWithin, rig } from '../../../../test/support/rig';
 import { bearingToward, metersBetween, signedDeg } from '../../geometry';
 
 const SEEDS = [1, 2, 3];
@@ -31,8 +31,10 @@ test.each(SEEDS)('pills keep their rows as the boat moves (seed %d)', seed => {
   const moves = frames
     .slice(1)
     .flatMap(({ markers }, i) =>
-      markers.filter(({ house, top }) =>
-        frames[i].markers.some(old => old.house === house && old.top !== top),
+      markers.filter(({ property, top }) =>
+        frames[i].markers.some(
+          old => old.property === property && old.top !== top,
+        ),
       ),
     );
   expect(moves.length).toBeLessThan(20);
@@ -45,8 +47,64 @@ test('the three nearest in mid-view have pills', () => {
         .filter(each => Math.abs(signedDeg(bearingToward(position, each))) < 15)
         .sort((a, b) => metersBetween(position, a) - metersBetween(position, b))
         .slice(0, 3)
-        .map(each => markers.some(({ house }) => house === each)),
+        .map(each => markers.some(({ property }) => property === each)),
     );
     expect(named.filter(Boolean).length / named.length).toBeGreaterThan(0.93);
   }
+});
+
+describe('rows ride the horizon', () => {
+  const NOTCHED = { height: 761, controls: { top: 99, bottom: 200 } };
+  const SMALL_WITH_BANNER = {
+    width: 320,
+    height: 519,
+    hfovDeg: 46,
+    controls: { top: 150, bottom: 200 },
+  };
+  const inLine = [90, 150, 300, 500, 900, 1500, 2500].map(meters =>
+    rental(`${meters}`, 0, meters),
+  );
+  const tilted = (view, pitchDeg, rollDeg = 0) =>
+    rig(inLine, view).fix().face(0, { pitchDeg, rollDeg }).next();
+
+  test.each([-15, -9, -3, 0, 3, 15])(
+    'at %d° of pitch, the nearest pill is just above its house',
+    pitchDeg => {
+      const { markers } = tilted(NOTCHED, pitchDeg, 5);
+      const [{ property, foot, top }] = markers;
+      expect(property.id).toBe('90');
+      expectWithin(foot.y - top - 40, 100, 45);
+      expect(Math.min(...markers.map(marker => marker.top))).toBeGreaterThan(
+        99,
+      );
+    },
+  );
+
+  test('a pill clears the roof of a house that fills the view', () => {
+    const [{ foot, top }] = rig([rental('a', 0, 27)], NOTCHED)
+      .fix()
+      .face(0)
+      .next().markers;
+    expect(foot.y - top - 40).toBeGreaterThan(185);
+  });
+
+  test('a small screen with a banner drops rows, and covers no shore', () => {
+    const { markers } = tilted(SMALL_WITH_BANNER, 0);
+    expect(markers.map(({ folded }) => folded.length)).toEqual([6]);
+    expect(markers[0].top + 40).toBeLessThan(519 / 2 - 32);
+  });
+
+  test('waves reshuffle nothing, yet rows come back soon after a look at the deck', () => {
+    const spotter = rig(inLine, NOTCHED).fix();
+    const pitch = (ms, degAt) =>
+      spotter.run(ms, t => t % 20 || spotter.face(0, { pitchDeg: degAt(t) }));
+    const waves = pitch(25_000, t => 4 * Math.sin(t / 500) - 3).slice(60);
+    expect(
+      changes(waves.map(({ markers }) => markers.map(({ row }) => row).join())),
+    ).toBe(0);
+    pitch(1000, () => -18);
+    expect(
+      pitch(1500, t => Math.min(0, t / 30 - 18)).at(-1).markers,
+    ).toHaveLength(tilted(NOTCHED, 0).markers.length);
+  });
 });

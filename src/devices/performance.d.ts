@@ -1,0 +1,2 @@
+/** React Native has this global, but its types leave it out. */
+declare const performance: { now(): number };
