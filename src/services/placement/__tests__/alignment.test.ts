@@ -1,5 +1,6 @@
 import {
   BOAT,
+  offset,
   POINT_OF_LAND,
   shorelineOf,
 } from '../../../../test/support/fixtures';
@@ -49,8 +50,8 @@ test('it does not carry from Preview to live GPS', () => {
 });
 
 describe('landmarks', () => {
-  function landmarksOf(shoreline, headingDeg) {
-    const spotter = rig([], { shoreline }).fix(BOAT).face(headingDeg);
+  function landmarksOf(shoreline, headingDeg, place = BOAT) {
+    const spotter = rig([], { shoreline }).fix(place).face(headingDeg);
     expect(spotter.next().landmarks).toEqual({ feet: [], turnDeg: null });
     spotter.engine.showLandmarks(true);
     return spotter.next().landmarks;
@@ -63,6 +64,11 @@ describe('landmarks', () => {
     const away = landmarksOf(POINT_OF_LAND, 120);
     expect(away.feet).toEqual([]);
     expectWithin(away.turnDeg, -93.4, 0.1);
+  });
+
+  test('from a lawn, a point is marked where it is seen from there', () => {
+    const { turnDeg } = landmarksOf(POINT_OF_LAND, 0, offset(-980, -880));
+    expectWithin(turnDeg, 45, 0.1);
   });
 
   test('an island has two, unless it lies behind another or close against the far shore', () => {

@@ -1,13 +1,21 @@
 /** The points of land that Align marks: where a near shore ends against a farther one. */
+import type { LatLon } from '../../../types/geo';
 import {
   along,
   directionOf,
-  lengthOf,
+  gap,
   plus,
+  toPlane,
   type EastNorth,
 } from '../../geometry';
 import { landCrossed } from './landCrossed';
 import { stretchesNear, type Shore } from './shore';
+import { eyeAt } from './sight';
+
+/** It is measured from the boat, and keeps its id as the boat moves. */
+export interface Landmark extends EastNorth {
+  id: string;
+}
 
 /** Nearer, the GPS's own error would spoil the Align. Farther, the point is lost in the hills. */
 const DISTANCE_M = { least: 100, most: 2000 };
@@ -23,36 +31,41 @@ const sweepOf = (eye: EastNorth, from: EastNorth, to: EastNorth) =>
       (from.east - eye.east) * (to.north - eye.north),
   );
 
-/** Each is given from the eye, and keeps its id as the boat moves. */
-export function findLandmarks(shore: Shore, eye: EastNorth) {
-  const tips: { tip: EastNorth & { id: string }; beyond: EastNorth }[] = [];
+/** Where the shore turns back on itself as seen from the eye, each with a spot past it that must be open water. */
+function findTips(shore: Shore, eye: EastNorth) {
+  const tips: { tip: EastNorth; beyond: EastNorth }[] = [];
   for (const stretch of stretchesNear(shore, eye, DISTANCE_M.most)) {
-    let from = stretch.start;
-    let sweep = sweepOf(eye, stretch.previous, from);
-    for (const to of stretch.points) {
-      const nextSweep = sweepOf(eye, from, to);
-      // Seen from the eye, the shore turns back on itself at a tip.
-      if (nextSweep * sweep < 0) {
-        const tip = {
-          ...plus(from, eye, -1),
-          id: `${from.east} ${from.north}`,
-        };
-        const distanceM = lengthOf(tip);
-        if (distanceM >= DISTANCE_M.least && distanceM <= DISTANCE_M.most) {
-          const past = along(directionOf(tip) + sweep * PAST_DEG, distanceM);
-          tips.push({ tip, beyond: plus(eye, past, CONTRAST) });
-        }
+    let tip = stretch.start;
+    let sweep = sweepOf(eye, stretch.previous, tip);
+    for (const next of stretch.points) {
+      const nextSweep = sweepOf(eye, tip, next);
+      const distanceM = nextSweep * sweep < 0 ? gap(eye, tip) : 0;
+      if (distanceM >= DISTANCE_M.least && distanceM <= DISTANCE_M.most) {
+        const pastDeg = directionOf(plus(tip, eye, -1)) + sweep * PAST_DEG;
+        tips.push({
+          tip,
+          beyond: plus(eye, along(pastDeg, distanceM), CONTRAST),
+        });
       }
       sweep = nextSweep || sweep;
-      from = to;
+      tip = next;
     }
   }
+  return tips;
+}
+
+export function findLandmarks(shore: Shore, place: LatLon): Landmark[] {
+  const eye = eyeAt(shore, place);
+  const tips = findTips(shore, eye);
   const landM = landCrossed(
     shore,
     eye,
     tips.map(({ beyond }) => beyond),
   );
-  return tips.filter((_, index) => landM[index] === 0).map(({ tip }) => tip);
+  return tips
+    .filter((_, index) => landM[index] === 0)
+    .map(({ tip }) => ({
+      id: `${tip.east} ${tip.north}`,
+      ...plus(tip, toPlane(shore.origin, place), -1),
+    }));
 }
-
-export type Landmark = ReturnType<typeof findLandmarks>[number];

@@ -3,7 +3,7 @@ import { RANGE_M } from '../../../constants/spotter';
 import type { LatLon } from '../../../types/geo';
 import { findLandmarks, type Landmark } from './landmarks';
 import type { Shore } from './shore';
-import { eyeAt, findInSight } from './sight';
+import { findInSight } from './sight';
 import { byPriority, measureSites, type Sighting } from './sighting';
 import { splitByRange, type Site } from './sites';
 import { stack, type Grid, type Rows } from './stacking';
@@ -39,11 +39,10 @@ export function layOut<P>(origin: LatLon, input: LayoutInput<P>): Layout<P> {
     origin,
     RANGE_M + LEEWAY_M,
   );
-  const eye = shore && eyeAt(shore, origin);
-  const inSight = eye
+  const inSight = shore
     ? findInSight(
         shore,
-        eye,
+        origin,
         nearby,
         new Set(wereInSight.map(({ site }) => site)),
       )
@@ -56,7 +55,7 @@ export function layOut<P>(origin: LatLon, input: LayoutInput<P>): Layout<P> {
     sightings,
     inSight: sightings.slice(0, inSight.size),
     rows: stack(matching, input.grid, input.showing),
-    landmarks: eye && input.withLandmarks ? findLandmarks(shore, eye) : [],
+    landmarks: shore && input.withLandmarks ? findLandmarks(shore, origin) : [],
     sites: sightings.map(({ site }) => site).concat(beyond),
   };
 }

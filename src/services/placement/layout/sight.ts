@@ -50,10 +50,11 @@ export function eyeAt(shore: Shore, place: LatLon): EastNorth {
 
 export function findInSight<S extends { frontage: Frontage | null }>(
   shore: Shore,
-  eye: EastNorth,
+  place: LatLon,
   sites: readonly S[],
   before: ReadonlySet<S>,
 ): Set<S> {
+  const eye = eyeAt(shore, place);
   const tested: S[] = [];
   const targets: Frontage[] = [];
   for (const site of sites) {
