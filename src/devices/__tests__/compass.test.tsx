@@ -157,6 +157,16 @@ test.each([40, -1])(
   },
 );
 
+test('on iOS, a library that has stopped does not pull a turned phone back', () => {
+  const fusion = new HeadingFusion();
+  fusion.addHeading({ heading: 90, accuracy: 10 }, 0);
+  let reading = fusion.addRotation(rawRotation(90), 0);
+  for (let now = 20; now < 10_000; now += 20) {
+    reading = fusion.addRotation(rawRotation(130), now);
+  }
+  expectWithin(reading.headingDeg, 120.5, 0.1);
+});
+
 test('a stop waits for a pending start, and nothing is heard in between', async () => {
   CompassHeading.start.mockReturnValueOnce(
     new Promise(resolve => setTimeout(resolve, 80)),

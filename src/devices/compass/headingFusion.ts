@@ -31,8 +31,12 @@ const toTrue = (magneticDeg: number) =>
   compassDeg(magneticDeg + DECLINATION_DEG);
 
 export class HeadingFusion {
-  private library: { magneticDeg: number; accuracyDeg: number | null } | null =
-    null;
+  private library: {
+    magneticDeg: number;
+    accuracyDeg: number | null;
+    /** What the rotation sensor said at the time. */
+    rotationDeg?: number;
+  } | null = null;
   private firstRotationAt: number | null = null;
   private lastRotationAt = -Infinity;
   private pullDeg = 0;
@@ -76,7 +80,10 @@ export class HeadingFusion {
       library &&
       (library.accuracyDeg ?? Infinity) <= POOR_COMPASS_DEG
     ) {
-      const miss = signedDeg(library.magneticDeg - magneticDeg - this.pullDeg);
+      library.rotationDeg ??= magneticDeg;
+      const miss = signedDeg(
+        library.magneticDeg - library.rotationDeg - this.pullDeg,
+      );
       this.pullDeg += (miss * elapsedMs) / PULL_MS;
     }
     const accuracyDeg = library?.accuracyDeg ?? null;
