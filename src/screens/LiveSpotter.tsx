@@ -2,7 +2,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../components/common/Banner';
-import type { Action } from '../components/common/Button';
 import Panel from '../components/common/Panel';
 import SampleNote from '../components/common/SampleNote';
 import AlignCard from '../components/spotter/AlignCard';
@@ -14,10 +13,8 @@ import HorizonLayer from '../components/spotter/HorizonLayer';
 import LandmarkPost from '../components/spotter/LandmarkPost';
 import MarkerField from '../components/spotter/MarkerField';
 import Marks from '../components/spotter/Marks';
-import { BANNERS, PANELS, type Remedy } from '../components/spotter/notices';
 import ThumbControls from '../components/spotter/ThumbControls';
 import TopStrip from '../components/spotter/TopStrip';
-import useAnnouncement from '../hooks/common/useAnnouncement';
 import useDevices from '../hooks/common/useDevices';
 import useFilters from '../hooks/common/useFilters';
 import usePermissions from '../hooks/common/usePermissions';
@@ -26,9 +23,9 @@ import useSignal from '../hooks/common/useSignal';
 import useAlignment from '../hooks/spotter/useAlignment';
 import useCameraPicture from '../hooks/spotter/useCameraPicture';
 import type { Engine } from '../hooks/spotter/useEngine';
+import useNotice from '../hooks/spotter/useNotice';
 import useSpotter from '../hooks/spotter/useSpotter';
 import useStage from '../hooks/spotter/useStage';
-import { pickNotice } from '../services/spotter/notice';
 import { useAppSelector } from '../store/hooks';
 import {
   selectAgencyOf,
@@ -48,10 +45,9 @@ export default function LiveSpotter({ view, engine }: LiveSpotterProps) {
   const agencyOf = useAppSelector(selectAgencyOf);
   const sample = useAppSelector(selectIsSample);
   const sheetOpen = useAppSelector(selectIsSheetOpen);
-  const [{ previewEnabled: preview, cameraWaived }, changePrefs] = usePrefs();
-  const permissions = usePermissions();
+  const [{ previewEnabled: preview }, changePrefs] = usePrefs();
   const filters = useFilters();
-  const cameraPermitted = permissions.answers.camera === 'granted';
+  const cameraPermitted = usePermissions().answers.camera === 'granted';
   const camera = useCameraPicture(cameraPermitted);
   const { stage, onHeaderLayout, onFooterLayout } = useStage(
     view,
@@ -63,34 +59,12 @@ export default function LiveSpotter({ view, engine }: LiveSpotterProps) {
     preview,
   );
   const status = useSignal(readouts.status);
+  const { panel, banner } = useNotice(status, camera);
   const alignment = useAlignment(engine);
   useEffect(() => screen.keepAwake(), [screen]);
 
-  const notice = pickNotice({
-    ...status,
-    permissions: permissions.answers,
-    preview,
-    cameraWaived,
-    cameraFailed: camera.failed,
-    emptyReason: filters.emptyReason,
-  });
-  const panel = notice?.panel && PANELS[notice.panel];
-  const banner = notice?.banner && BANNERS[notice.banner];
-  useAnnouncement(banner?.title);
-
   const setPreview = (previewEnabled: boolean) =>
     changePrefs({ previewEnabled });
-  const remedies: Record<Remedy, Action> = {
-    allow: { label: 'Allow camera & location', onPress: permissions.request },
-    settings: { label: 'Open Settings', onPress: permissions.openSettings },
-    preview: { label: 'Use Preview', onPress: () => setPreview(true) },
-    waiveCamera: {
-      label: 'Go on without it',
-      onPress: () => changePrefs({ cameraWaived: true }),
-    },
-    retryCamera: { label: 'Try again', onPress: camera.retry },
-    resetFilters: { label: 'Reset', onPress: filters.reset },
-  };
 
   return (
     <>
@@ -141,19 +115,11 @@ export default function LiveSpotter({ view, engine }: LiveSpotterProps) {
         />
         {banner && (
           <View style={styles.banner}>
-            <Banner
-              {...banner}
-              action={banner.remedy && remedies[banner.remedy]}
-            />
+            <Banner {...banner} />
           </View>
         )}
       </View>
-      {panel && (
-        <Panel
-          {...panel}
-          actions={panel.remedies.map(remedy => remedies[remedy])}
-        />
-      )}
+      {panel && <Panel {...panel} />}
       <View
         testID="spotter-footer"
         onLayout={onFooterLayout}
