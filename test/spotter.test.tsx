@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { palette } from '../src/theme';
 import { fakePhone } from './fakes/phone';
 import {
   drawn,
@@ -119,6 +120,19 @@ describe('states', () => {
     expect(screen.getByTestId('center-card')).toHaveTextContent(
       /Can’t tell.*GPS/,
     );
+  });
+
+  test('The compass stops: within 5 s the banner, the strip and the markers show it', async () => {
+    const phone = await launchAfloat(SHORE);
+    for (let reading = 0; reading < 20; reading++) {
+      phone.compass.emit({ headingDeg: 0 });
+      await wait(20);
+    }
+    expect(screen.getByText('0° N')).toHaveStyle({ color: palette.text });
+    await wait(5000, 1000);
+    expect(banner()).toHaveTextContent(/Calibrate compass/);
+    expect(screen.getByText('0° N')).toHaveStyle({ color: palette.caution });
+    expect(screen.getByTestId('markers')).toHaveStyle({ opacity: 0.5 });
   });
 
   test('an old fix reads Weak GPS and keeps its markers, also after a visit to the Map', async () => {

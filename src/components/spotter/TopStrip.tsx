@@ -26,12 +26,18 @@ function Readings({
   readout,
   preview,
 }: Pick<TopStripProps, 'readout' | 'preview'>) {
-  const { heading, accuracy, vague, weak } = useSignal(readout);
+  const { heading, poorCompass, accuracy, vague, weak } = useSignal(readout);
   const minWidth = HEADING_WIDTH * useOverlayTextScale();
   const flag = preview ? 'PREVIEW' : weak && 'Weak GPS';
   return (
     <View style={[styles.readings, { minWidth }]}>
-      <Type kind="title" numberOfLines={1} overlay style={styles.heading}>
+      <Type
+        kind="title"
+        color={poorCompass ? 'caution' : 'text'}
+        numberOfLines={1}
+        overlay
+        style={styles.heading}
+      >
         {heading ?? 'No heading'}
       </Type>
       {flag ? (

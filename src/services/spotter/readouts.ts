@@ -22,6 +22,7 @@ const sideOf = (turnDeg: number | null) =>
 
 export const readStrip = ({ attitude, position }: SpotterFrame) => ({
   heading: attitude && headingText(attitude.headingDeg),
+  poorCompass: attitude?.poor ?? false,
   accuracy: position && accuracyText(position.accuracyM),
   vague: position !== null && isVague(position),
   weak: position?.weak ?? false,
