@@ -112,6 +112,17 @@ test.each([
   },
 );
 
+test('wherever a swaying hand aims, the answer settles', () => {
+  for (let offDeg = 0; offDeg < 13; offDeg += 0.2) {
+    const spotter = rig([rental('a', 90 + offDeg, 150)]).fix();
+    const frames = spotter.run(
+      6000,
+      t => t % 20 || spotter.face(90 + 0.15 * Math.sin(t / 400)),
+    );
+    expect(changes(frames.slice(40).map(said))).toBe(0);
+  }
+});
+
 test('a quick pan does not flash the houses that it passes', () => {
   const spotter = rig([rental('a', 90, 300)]).fix();
   const frames = spotter.run(1500, t => t % 20 || spotter.face(0.12 * t));

@@ -11,6 +11,8 @@ import { changes, expectWithin, rig } from '../../../../test/support/rig';
 import { between, fromPlane, gap, toPlane } from '../../geometry';
 import { landCrossed } from '../layout/landCrossed';
 import { toShore } from '../layout/shore';
+import { stack } from '../layout/stacking';
+import { gridFor } from '../projection/rows';
 
 const house = (id, east, north, facts) =>
   rental(id, 0, 0, { ...offset(east, north), ...facts });
@@ -88,12 +90,29 @@ test('a rental in sight gets its pill before any number of nearer hidden ones', 
     .fix(offset(130, -600))
     .face(355)
     .next();
-  expect(markers[0]).toMatchObject({ property: { id: 'far' }, inSight: true });
+  expect(markers).toMatchObject([
+    { property: { id: 'far' }, inSight: true, row: 2 },
+  ]);
 });
 
-test('a hidden pill keeps above the stems, and takes the hidden rentals’ "+N"', () => {
-  const hidden = Array.from({ length: 9 }, (_, i) =>
-    house(`${i}`, 0, 910 + 3 * i),
+test('a nearer hidden pill does not stand beneath one in sight, across its stem', () => {
+  const [seen, hidden] = [900, 300].map(distanceM => ({
+    site: {},
+    bearingDeg: 0,
+    distanceM,
+    inSight: distanceM === 900,
+  }));
+  const rows = stack(
+    [seen, hidden],
+    gridFor(rig([]).stage, 6),
+    new Map([[seen.site, 5]]),
+  );
+  expect([...rows.values()]).toEqual([5]);
+});
+
+test('hidden pills keep high, and take the hidden rentals’ "+N"', () => {
+  const hidden = [130, 130, 130, 0].map((east, i) =>
+    house(`${i}`, east, 910 + 9 * i),
   );
   const { markers } = rig([...hidden, house('near', 0, 230)], {
     shoreline: POINT_OF_LAND,
@@ -107,7 +126,7 @@ test('a hidden pill keeps above the stems, and takes the hidden rentals’ "+N"'
     [true, 0, 0],
     [false, 3, 0],
     [false, 4, 0],
-    [false, 5, 6],
+    [false, 5, 1],
   ]);
 });
 
