@@ -19,7 +19,9 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       moduleNameMapper: {
-        // The entry that Metro uses.
+        // The entries that Metro uses. Gesture Handler imports Reanimated's
+        // sources, so with any other entry there are two copies of it.
+        '^react-native-reanimated$': 'react-native-reanimated/src/index.ts',
         '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       },
       transformIgnorePatterns: [
