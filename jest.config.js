@@ -9,10 +9,14 @@ const untranspiledPackages = [
   'standard-navigation',
 ];
 
+// Looking up a global is slow in Jest's sandbox, and geometry does little else.
+const sandboxInjectedGlobals = ['Array', 'Math', 'Number', 'Object'];
+
 module.exports = {
   projects: [
     {
       displayName: 'app',
+      sandboxInjectedGlobals,
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/(src|test)/**/*.test.(ts|tsx)'],
       resolver: 'react-native-reanimated/jest/resolver',
@@ -26,10 +30,13 @@ module.exports = {
       },
       transformIgnorePatterns: [
         `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+        // React's renderer is large, and already plain JavaScript.
+        'node_modules/react-native/Libraries/Renderer/implementations/',
       ],
     },
     {
       displayName: 'tools',
+      sandboxInjectedGlobals,
       testMatch: ['<rootDir>/(dev|scripts)/**/*.test.ts'],
     },
   ],

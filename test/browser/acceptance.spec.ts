@@ -94,8 +94,8 @@ test('3. Preview lights up the shoreline', async ({ page }) => {
   expect(new Set(views.flat()).size).toBe(views.flat().length);
 });
 
-test('4. Marker detail', async ({ page }) => {
-  const { title, agencyId, bedrooms, baths, sleeps, petPolicy } =
+test('4. Marker detail, and 5. Listing link', async ({ page, context }) => {
+  const { title, agencyId, bedrooms, baths, sleeps, petPolicy, listingUrl } =
     await openNearestPill(page);
   await expect(page.getByRole('heading', { name: title })).toBeInViewport();
   const sheet = page.getByTestId('details');
@@ -107,13 +107,6 @@ test('4. Marker detail', async ({ page }) => {
   );
   await expect(sheet).toContainText(PET_POLICY_TEXT[petPolicy]);
 
-  await untilTouchable(page);
-  await page.mouse.click(195, 200);
-  await expect(sheet).toBeHidden();
-});
-
-test('5. Listing link', async ({ page, context }) => {
-  const { listingUrl } = await openNearestPill(page);
   await context.route(listingUrl, route =>
     route.fulfill({ body: 'The listing' }),
   );
@@ -122,6 +115,11 @@ test('5. Listing link', async ({ page, context }) => {
     press(page, 'View on agency site'),
   ]);
   await expect(opened).toHaveURL(listingUrl);
+  await opened.close();
+
+  await untilTouchable(page);
+  await page.mouse.click(195, 200);
+  await expect(sheet).toBeHidden();
 });
 
 test('6. Lakefront filter on both tabs, and 7. Filters persist', async ({

@@ -14,6 +14,9 @@ async function audit(page) {
   await expect(page.locator(CONTROLS).first()).toBeAttached();
   await untilStill(page);
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    // The other mode opens a second page to gather frames, and the app has none.
+    .setLegacyMode()
     .include('main')
     .analyze();
   const serious = violations.filter(

@@ -12,17 +12,27 @@ import { BOAT, fixAt } from './fixtures';
 
 export const SETTINGS_KEY = 'persist:settings';
 const HEIGHTS = { 'spotter-header': 52, 'spotter-footer': 150 };
+const STEP_MS = 100;
+const FRAME_MS = 16;
+const SKIPPING_FRAME_MS = 500;
+
+let frameMs = FRAME_MS;
 
 beforeEach(() => {
   jest.useFakeTimers();
   // The preset's frames come every millisecond, which makes a long trip slow to run.
   globalThis.requestAnimationFrame = draw =>
-    setTimeout(() => draw(performance.now()), 16);
+    setTimeout(() => draw(performance.now()), frameMs);
 });
 
-/** In small steps, so that React renders between refreshes as it does on a phone. */
-export async function wait(ms, stepMs = 100) {
+/**
+ * In small steps, so that React renders between refreshes as it does on a phone.
+ * Longer steps skip through a long wait, with two animation frames a second.
+ */
+export async function wait(ms, stepMs = STEP_MS) {
   for (let left = ms; left > 0; left -= stepMs) {
+    const skipping = stepMs > STEP_MS && left > stepMs + SKIPPING_FRAME_MS;
+    frameMs = skipping ? SKIPPING_FRAME_MS : FRAME_MS;
     await act(async () => jest.advanceTimersByTime(Math.min(left, stepMs)));
   }
 }
