@@ -66,25 +66,29 @@ export function holdBoatStill(page, conditions = {}) {
   return page.addInitScript(saved => localStorage.setItem('helm', saved), helm);
 }
 
-/** Waits until no word has changed, and no control has moved a point, for several frames. */
+/**
+ * Waits until several frames bring no new words, and no control to a new place.
+ * Sensor noise goes back and forth, so it soon brings nothing new.
+ */
 export const untilStill = page =>
   page.evaluate(async selector => {
-    const look = () => ({
-      words: document.querySelector('main').textContent,
-      places: [...document.querySelectorAll(selector)].flatMap(control => {
-        const { x, y } = control.getBoundingClientRect();
-        return [x, y];
-      }),
-    });
-    let before = look();
-    for (let frames = 0; frames < 10; frames++) {
+    const texts = new Set();
+    const layouts = [];
+    for (let stillFrames = 0; stillFrames < 10; stillFrames++) {
       await new Promise(requestAnimationFrame);
-      const now = look();
-      if (
-        now.words !== before.words ||
-        now.places.some((at, index) => Math.abs(at - before.places[index]) > 1)
-      ) {
-        [before, frames] = [now, 0];
+      const text = document.querySelector('main').textContent;
+      const layout = [...document.querySelectorAll(selector)].flatMap(
+        control => {
+          const { x, y } = control.getBoundingClientRect();
+          return [x, y];
+        },
+      );
+      const isAlike = old =>
+        layout.every((at, index) => Math.abs(at - old[index]) <= 1);
+      if (!texts.has(text) || !layouts.some(isAlike)) {
+        texts.add(text);
+        layouts.push(layout);
+        stillFrames = 0;
       }
     }
   }, CONTROLS);
