@@ -101,6 +101,19 @@ test('a Spotter that cannot render offers a retry, and leaves the Map in reach',
   logged.mockRestore();
 });
 
+test('an error outside the tabs offers a retry, which closes the sheets', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = await launch(phoneWith(LAKE));
+  jest.spyOn(phone.backButton, 'intercept').mockImplementation(() => {
+    throw new Error('no activity');
+  });
+  await tap('Filters');
+  await tap('Try again');
+  await openTab('Map');
+  expect(drawn('pin')).toEqual(['a']);
+  logged.mockRestore();
+});
+
 test.each([true, false])(
   'with sample set to %s, every tab and sheet agrees',
   async sample => {
