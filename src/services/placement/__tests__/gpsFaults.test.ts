@@ -81,6 +81,24 @@ describe.each([
     ['a second source that claims ±12 m', secondSource(376, 12, 2000)],
     ['a second source that is coarse', secondSource(376, 500, 2000)],
     ['a second source that speaks more often', secondSource(376, 30, 4000)],
+    [
+      'two sources on two clocks',
+      fix =>
+        (fix.takenAt % 2000 ? skewed(-35_000) : secondSource(376, 30, 2000))(
+          fix,
+        ),
+    ],
+    [
+      'one wild fix that claims to be the best',
+      fix =>
+        fix.takenAt === 18_000
+          ? { ...placeAt(0, 300, fix), accuracyM: 3 }
+          : { accuracyM: 10 },
+    ],
+    [
+      'a better source that speaks once',
+      fix => ({ accuracyM: fix.takenAt === 18_000 ? 5 : 30 }),
+    ],
   ])('%s', (_trouble, mislead) => {
     const frames = follow(sail(10), fix =>
       fix.takenAt < since ? {} : mislead(fix),
@@ -165,12 +183,12 @@ test.each([
 );
 
 test.each([
-  ['holds its course', 0],
-  ['turns back', 30],
+  ['holds its course', sail(6)],
+  ['turns back', sail(6, t => [0, t > 6000 && t <= 12_000 ? 30 : 0])],
+  ['gets under way', sail(0, t => [t > 8000 && t <= 20_000 ? 0.6 : 0, 0])],
 ])(
   'GPS stops: the accuracy covers the error of a boat that %s, and the card cannot tell',
-  (_way, turn) => {
-    const boatAt = sail(6, t => [0, t > 6000 && t <= 12_000 ? turn : 0]);
+  (_way, boatAt) => {
     const frames = follow(
       boatAt,
       fix => (fix.takenAt > 5000 ? null : {}),

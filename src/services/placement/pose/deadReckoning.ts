@@ -12,12 +12,14 @@ import {
   toPlane,
   type EastNorth,
 } from '../../geometry';
-import { bestEstimate, STILL_MPS, type Track } from './track';
+import { bestEstimate, type Track } from './track';
 
 /** Long enough to pass under a bridge. After that the course is a guess. */
-const COAST_MS = 5000;
+export const COAST_MS = 5000;
 /** A fix each second, with its delay. An older one leaves the boat unwatched. */
 const DUE_MS = 1500;
+/** How a boat gathers way, taken gently. */
+const GAIN = { mps2: 0.5, mostMps: 10 };
 /** Most of a correction is eased in before the next fix brings another. */
 const EASE_MS = 300;
 /** Easing in more than this would sweep labels across other houses. */
@@ -57,6 +59,20 @@ export function reckonFrom(
     : fresh;
 }
 
+/** At worst, an unwatched boat turned back while its position coasted on, and sped up. */
+function driftM(
+  speedMps: number,
+  unwatchedMs: number,
+  coastMs: number,
+): number {
+  const seconds = Math.max(0, unwatchedMs) / 1000;
+  const gainedMps = Math.min(GAIN.mostMps, (GAIN.mps2 * seconds) / 2);
+  return (
+    speedMps * Math.min(seconds, coastMs / 1000) +
+    (speedMps + gainedMps) * seconds
+  );
+}
+
 export function positionAt(reckoning: Reckoning, at: number): Position {
   const { track, velocity, coastMs, adoptedAt } = reckoning;
   const ageMs = at - track.fix.takenAt;
@@ -66,16 +82,12 @@ export function positionAt(reckoning: Reckoning, at: number): Position {
     Math.exp(Math.min(0, adoptedAt - at) / EASE_MS),
   );
 
-  // At worst, the boat turned back while its position coasted on.
   const speedMps = lengthOf(velocity);
-  const unwatchedMs = Math.max(0, ageMs - DUE_MS);
-  const apartMs = unwatchedMs + Math.min(unwatchedMs, coastMs);
   const stale = ageMs > WEAK_FIX_AGE_MS;
   return {
     lat,
     lon,
-    accuracyM:
-      track.fix.accuracyM + (Math.max(speedMps, STILL_MPS) * apartMs) / 1000,
+    accuracyM: track.fix.accuracyM + driftM(speedMps, ageMs - DUE_MS, coastMs),
     stale,
     weak: stale || track.fix.accuracyM > WEAK_FIX_ACCURACY_M,
     courseDeg: speedMps < UNDER_WAY_MPS ? null : directionOf(velocity),

@@ -4,6 +4,7 @@
  */
 import type { Fix } from '../../../types/sensors';
 import { isSameCoordinate } from '../../groupByCoordinate';
+import { outranks } from './outranks';
 
 const DELAY_MS = { usual: 250, longest: 1000 };
 /** Cached fixes come all at once or far apart. New ones that keep coming are live. */
@@ -17,7 +18,8 @@ export class FixClock {
   takenAt(fix: Fix, now: number): number {
     const delayMs = now - fix.takenAt;
     if (delayMs >= 0 && delayMs <= DELAY_MS.longest) {
-      this.run = null;
+      // A worse source may keep another clock.
+      this.run = this.run && outranks(this.run.fix, fix) ? this.run : null;
       return fix.takenAt;
     }
     const { run } = this;

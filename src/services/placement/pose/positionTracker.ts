@@ -1,16 +1,20 @@
 /** Decides which fixes to believe, of those that come late, wrong or from two sources. */
 import type { Position } from '../../../types/pose';
 import type { Fix } from '../../../types/sensors';
-import { positionAt, reckonFrom, type Reckoning } from './deadReckoning';
+import {
+  COAST_MS,
+  positionAt,
+  reckonFrom,
+  type Reckoning,
+} from './deadReckoning';
 import { FixClock } from './fixClock';
+import { outranks } from './outranks';
 import { extendTrack, startTrack, type Track } from './track';
 
 /** After this long, the old track says nothing about a new fix. */
 const LONG_GAP_MS = 10_000;
 /** This many outliers that agree with one another replace the track. */
 const FIXES_TO_OVERRULE = 3;
-/** A fix this many times more accurate comes from a better source. */
-const BETTER_SOURCE = 3;
 /** Two sources can arrive this far out of order. */
 const DISORDER_MS = 1000;
 /** No phone does better, whatever it claims. */
@@ -26,8 +30,6 @@ function isUsable({ lat, lon, accuracyM, takenAt }: Fix): boolean {
     (lat !== 0 || lon !== 0)
   );
 }
-
-const outranks = (a: Fix, b: Fix) => a.accuracyM * BETTER_SOURCE <= b.accuracyM;
 
 export class PositionTracker {
   private readonly clock = new FixClock();
@@ -82,7 +84,7 @@ export class PositionTracker {
       return startTrack(fix);
     }
     const isWorseSource =
-      outranks(track.fix, fix) && fix.takenAt - this.outrankedAt < LONG_GAP_MS;
+      outranks(track.fix, fix) && fix.takenAt - this.outrankedAt < COAST_MS;
     if (gapMs <= 0 || isWorseSource) {
       return null;
     }

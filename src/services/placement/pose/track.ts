@@ -13,7 +13,7 @@ const QUICK = { maneuverMps: 5, shareOfAccuracy: 1 / 5 };
 /** A receiver measures velocity far better than place. */
 const DOPPLER_MPS = 0.2;
 /** Slower than this is a receiver's noise, and an anchored boat must not creep. */
-export const STILL_MPS = 0.5;
+const STILL_MPS = 0.5;
 const FASTEST_MPS = 40;
 /** About 1 g. */
 const HARDEST_MPS2 = 10;
