@@ -120,6 +120,10 @@ test('with a biased compass, dragging the mark onto its point of land restores t
   await expect.poll(() => heading(page)).toBeGreaterThan(249);
   await press(page, 'Align');
   await untilStill(page);
+  await drag(page, [195, 500], [197, 520]);
+  await untilStill(page);
+  await expect(page.getByText('0.0°', { exact: true })).toBeVisible();
+
   const mark = await page.getByTestId('landmark').boundingBox();
   await drag(page, [mark.x + mark.width / 2, 500], [195, 500]);
   await expect

@@ -8,10 +8,13 @@ interface DragSurfaceProps {
   onDrag: (rightDeg: number) => void;
 }
 
+const SLOP = 6;
+
 function DragSurface({ degPerPoint, onDrag }: DragSurfaceProps) {
   const pan = usePanGesture({
     disableReanimated: true,
-    minDistance: 0,
+    // A stray touch would count as an Align, and shrink the doubt.
+    activeOffsetX: [-SLOP, SLOP],
     onUpdate: ({ changeX }) => onDrag(changeX * degPerPoint),
   });
   return (

@@ -140,7 +140,7 @@ test.each([
   },
 );
 
-test.each([40, -1])(
+test.each([40, 20, -1])(
   'A disturbance is learned: on iOS, one at accuracy %d leaves no trace',
   accuracy => {
     const fusion = new HeadingFusion();

@@ -1,7 +1,6 @@
 /** Joins the rotation sensor's quick attitude with the compass library's accuracy and north. */
 import { Platform } from 'react-native';
 import { DECLINATION_DEG } from '../../constants/lake';
-import { POOR_COMPASS_DEG } from '../../constants/spotter';
 import { clamp, compassDeg, signedDeg } from '../../services/geometry';
 import type { CompassReading } from '../../types/sensors';
 import { cameraAttitude, type Rotation } from './attitude';
@@ -18,6 +17,8 @@ const ANDROID_ACCURACY_DEG = [null, 40, 20, 10];
 const MISSING_MS = 1000;
 /** Slow enough that the library's jitter and lag do not show. */
 const PULL_MS = 5000;
+/** A pull toward a disturbed heading would outlast the disturbance. */
+const GOOD_ACCURACY_DEG = 15;
 const NEAR_LEVEL_DEG = 20;
 
 function accuracyDegOf({ heading, accuracy }: LibraryHeading): number | null {
@@ -78,7 +79,7 @@ export class HeadingFusion {
       Platform.OS === 'ios' &&
       nearLevel &&
       library &&
-      (library.accuracyDeg ?? Infinity) <= POOR_COMPASS_DEG
+      (library.accuracyDeg ?? Infinity) <= GOOD_ACCURACY_DEG
     ) {
       library.rotationDeg ??= magneticDeg;
       const miss = signedDeg(

@@ -43,6 +43,11 @@ test('a large correction leaves more doubt at other headings, and the doubt retu
   expectWithin(attitudeAt(spotter, 0).deviationDeg, 4, 0.1);
 });
 
+test('it does not vouch for a compass that has worsened since', () => {
+  const { attitude } = aligned([0, 3]).face(0, { accuracyDeg: 25 }).next();
+  expect(attitude.deviationDeg).toBeGreaterThan(6);
+});
+
 test('it does not carry from Preview to live GPS', () => {
   const spotter = aligned([0, 8]);
   spotter.engine.pose.setFixedPosition(null);

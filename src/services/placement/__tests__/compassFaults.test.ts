@@ -14,7 +14,7 @@ const afloat = () => rig([rental('a', 90, 200)]).fix();
 const stream = (spotter, ms, headingAt = () => 90) =>
   spotter.run(ms, t => t % 20 || spotter.face(headingAt(t)));
 
-test('The compass stops: within 5 s it is poor, and it recovers when it speaks', () => {
+test('The compass stops: within 5 s it is poor, and it recovers only while it speaks', () => {
   const spotter = afloat();
   stream(spotter, 3000);
   expect(spotter.after(1000).attitude.poor).toBe(false);
@@ -23,6 +23,7 @@ test('The compass stops: within 5 s it is poor, and it recovers when it speaks',
     answer: { kind: 'unknown' },
   });
   expect(spotter.face(90).next().attitude.poor).toBe(false);
+  expect(spotter.after(4000).attitude.poor).toBe(true);
 });
 
 test.each([0.5, 1])(

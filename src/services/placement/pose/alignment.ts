@@ -19,6 +19,8 @@ const TRUST_MS = 30 * 60_000;
 interface Measurement {
   headingDeg: number;
   correctionDeg: number;
+  /** The doubt about the compass itself at the time. */
+  deviationDeg: number;
   at: number;
 }
 
@@ -87,11 +89,13 @@ export class Alignment {
       Math.exp((newest.at - now) / TRUST_MS);
     // A compass that needed a large correction is worse than it claims.
     const wholeDeg = Math.max(deviationDeg, this.largestDeg / 2);
+    // One whose claim has changed has been disturbed or calibrated since.
+    const changeDeg = deviationDeg - newest.deviationDeg;
     return {
       correctionDeg: dot(this.curve, terms),
       deviationDeg: Math.sqrt(
         wholeDeg ** 2 * Math.max(0, 1 - knownShare) +
-          RESIDUE_DEG ** 2 * knownShare,
+          (RESIDUE_DEG ** 2 + changeDeg ** 2) * knownShare,
       ),
     };
   }

@@ -10,7 +10,7 @@ const STEP_MS = { shortest: 5, perDegOfNoise: 30, longest: 1000 / 15 };
 /** Pans end and hands tremble, so a turn rate is not counted on in full. */
 const RATE_SHARE = 0.85;
 /** A rate that turns by only the noise in this time is half believed. */
-const CREDIBLE_TURN_MS = 140;
+const CREDIBLE_TURN_MS = 160;
 /** A turning phone keeps its cadence to within this, so a longer silence is rest. */
 const LATE = { share: 1.3, ms: 20 };
 /** A change that comes later than this is a new movement, with no rate yet. */

@@ -1,6 +1,6 @@
 /** How far off the heading may be: what the compass claims, and more for as long as it is silent. */
 import type { CompassReading } from '../../../types/sensors';
-import { signedDeg } from '../../geometry';
+import { clamp, signedDeg } from '../../geometry';
 
 /** A compass that reports only changes never sends a run of steps this fine. */
 const STREAMING = { stepDeg: 0.4, steps: 8 };
@@ -19,10 +19,12 @@ export class CompassAccuracy {
 
   add({ headingDeg, accuracyDeg }: CompassReading, at: number): void {
     const stepDeg = Math.abs(signedDeg(headingDeg - this.headingDeg));
-    this.fineSteps =
+    // One late reading may be a stream's last. Several show a compass that rests.
+    const evidence =
       at - this.heardAt > STALL_MS
-        ? 0
-        : this.fineSteps + Number(stepDeg < STREAMING.stepDeg);
+        ? -STREAMING.steps / 2
+        : Number(stepDeg < STREAMING.stepDeg);
+    this.fineSteps = clamp(this.fineSteps + evidence, 0, 2 * STREAMING.steps);
     this.claimedDeg = accuracyDeg ?? Infinity;
     this.headingDeg = headingDeg;
     this.heardAt = at;

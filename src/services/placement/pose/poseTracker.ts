@@ -17,11 +17,13 @@ const LEAD_MS = REFRESH_MS - PICTURE_DELAY_MS;
 const SENSOR_DELAY_MS = 10;
 /** A reading that claims to be older was stamped by some other clock. */
 const OLDEST_READING_MS = 2000;
-/** Phones that claim 10° are off by about 4°. */
-const DEVIATIONS_IN_ACCURACY = 2.5;
 const LARGEST_CORRECTION_DEG = 45;
 /** What iOS reports in place of a heading. */
 const NO_HEADING = -1;
+
+/** Phones that claim 10° are off by about 4°. */
+const deviationOf = (accuracyDeg: number) =>
+  0.4 * Math.min(accuracyDeg, LARGEST_CORRECTION_DEG);
 
 export class PoseTracker {
   private angles: AttitudeTracker | null = null;
@@ -87,6 +89,7 @@ export class PoseTracker {
           -LARGEST_CORRECTION_DEG,
           LARGEST_CORRECTION_DEG,
         ),
+        deviationDeg: deviationOf(this.accuracy.read(now, null)),
         at: now,
       });
     }
@@ -105,7 +108,7 @@ export class PoseTracker {
     const accuracyDeg = this.accuracy.read(now, position && position.courseDeg);
     const { correctionDeg, deviationDeg } = this.alignment.read(
       sensed.headingDeg,
-      Math.min(accuracyDeg, 180) / DEVIATIONS_IN_ACCURACY,
+      deviationOf(accuracyDeg),
       now,
     );
     return {
