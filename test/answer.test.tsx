@@ -84,6 +84,14 @@ test('a rental that the filters hide is owned up to, with Reset', async () => {
   expect(card()).toHaveTextContent(/House near/);
 });
 
+test('with no match in sight, the card blames the filters', async () => {
+  await face(
+    await launchAfloat(LAKE, { filters: { agencyIds: ['south'] } }),
+    270,
+  );
+  expect(card()).toHaveTextContent(/None in sight passes your filters/);
+});
+
 test('in Preview the card names the cove, and never says "This house"', async () => {
   await launchAfloat(LAKE, { prefs: { previewEnabled: true } });
   expect(card()).toHaveTextContent(/^From McHenry coveHouse near/);

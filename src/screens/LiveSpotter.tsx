@@ -139,6 +139,7 @@ export default function LiveSpotter({ view, engine }: LiveSpotterProps) {
             <AnswerCard
               readout={readouts.answer}
               preview={preview}
+              filtered={filters.activeCount > 0}
               muted={sheetOpen}
               agencyOf={agencyOf}
               getCandidates={spotter.getCandidates}

@@ -19,6 +19,7 @@ import { answerHeading, answerMessage } from './answerWords';
 interface AnswerCardProps {
   readout: Signal<AnswerReadout>;
   preview: boolean;
+  filtered: boolean;
   /** A sheet has the screen reader's attention. */
   muted: boolean;
   agencyOf: (property: Property) => Agency;
@@ -35,6 +36,7 @@ const SETTLED_MS = 500;
 export default function AnswerCard({
   readout,
   preview,
+  filtered,
   muted,
   agencyOf,
   getCandidates,
@@ -56,7 +58,7 @@ export default function AnswerCard({
   const { units = [], distance, otherCount = 0, turn } = answer;
   const [rental] = units.length === 1 ? units : [];
   const heading = answerHeading(answer, preview);
-  const { title, hint } = answerMessage(answer);
+  const { title, hint } = answerMessage(answer, filtered);
   const spoken = rental
     ? [spokenRental(rental, agencyOf(rental))]
     : [title, hint];

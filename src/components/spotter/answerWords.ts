@@ -21,16 +21,17 @@ export const answerHeading = ({ kind }: AnswerReadout, preview: boolean) =>
   preview ? `From ${PREVIEW_POINT.label}` : HEADINGS[kind];
 
 /** For every answer but a single rental. */
-export function answerMessage(answer: AnswerReadout) {
+export function answerMessage(answer: AnswerReadout, filtered: boolean) {
   if (answer.kind === 'unknown') {
     return { title: 'Can’t tell which house', hint: REASONS[answer.reason] };
   }
   if (answer.kind === 'none') {
+    const noneInSight = filtered
+      ? 'None in sight passes your filters.'
+      : 'None is in sight from this spot.';
     return {
       title: 'No listed rental here',
-      hint: answer.turn
-        ? `Turn ${answer.turn} for the next one.`
-        : 'None is in sight from this spot.',
+      hint: answer.turn ? `Turn ${answer.turn} for the next one.` : noneInSight,
     };
   }
   const [first, ...rest] = answer.units;

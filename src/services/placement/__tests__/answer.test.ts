@@ -1,4 +1,9 @@
-import { BOAT, POINT_OF_LAND, rental } from '../../../../test/support/fixtures';
+import {
+  BOAT,
+  offset,
+  POINT_OF_LAND,
+  rental,
+} from '../../../../test/support/fixtures';
 import { changes, expectWithin, rig } from '../../../../test/support/rig';
 
 const said = ({ answer }) =>
@@ -52,6 +57,19 @@ test('seen along the shore, where neighbors crowd it, a rental is not sure', () 
   };
   // Both lie 130 m from it.
   expect([from(0, 90), from(-35, 208)]).toEqual(['sure a', 'maybe a']);
+});
+
+test('aimed at the shore in front of a coordinate that lies well back, it may be that rental', () => {
+  const setBack = rental('a', 0, 0, offset(-200, 320));
+  // The house itself stands at −200, 225.
+  const spotter = rig([setBack], { shoreline: POINT_OF_LAND }).fix(
+    offset(-100, 100),
+  );
+  expect(said(spotter.face(321.3).next())).toBe('maybe a');
+});
+
+test('from a rental’s own deck, facing away, it is not the answer', () => {
+  expect(said(northward([rental('a', 70, 8)]))).toBe('none');
 });
 
 test.each([

@@ -112,7 +112,7 @@ test('a nearer hidden pill does not stand beneath one in sight, across its stem'
 
 test('hidden pills keep high, and take the hidden rentals’ "+N"', () => {
   const hidden = [130, 130, 130, 0].map((east, i) =>
-    house(`${i}`, east, 910 + 9 * i),
+    house(`${i}`, east, 910 + 20 * i),
   );
   const { markers } = rig([...hidden, house('near', 0, 230)], {
     shoreline: POINT_OF_LAND,

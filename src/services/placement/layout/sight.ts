@@ -21,6 +21,8 @@ const LAWN_M = 100;
 export interface Frontage extends EastNorth {
   /** The way to the water, or null if it lies too far inland to be seen from any. */
   facingDeg: number | null;
+  /** How far behind it the listing's coordinate lies. The house is somewhere between. */
+  depthM: number;
 }
 
 /** The spot on the shore's plane that decides whether a site is in sight. */
@@ -37,7 +39,12 @@ export function frontageOf(
     edge && lakefront
       ? between(edge, house, Math.min(1, SETBACK_M.usual / gap(edge, house)))
       : house;
-  return { east, north, facingDeg: edge && directionOf(plus(edge, house, -1)) };
+  return {
+    east,
+    north,
+    facingDeg: edge && directionOf(plus(edge, house, -1)),
+    depthM: gap(house, { east, north }),
+  };
 }
 
 /** Where on the shore's plane someone at `place` looks from. */

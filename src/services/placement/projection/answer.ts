@@ -48,7 +48,7 @@ function judge<P>(
     return { kind: 'none', best } as const;
   }
   const odds =
-    best.weight / (total - best.weight + weightOfNeighbors(pose, best));
+    best.weight / (total - best.weight + weightOfNeighbors(pose, best.house));
   const enough =
     SURE_ODDS[wasSure && best === standing ? 'toStay' : 'toBecome'];
   return { kind: odds >= enough ? 'sure' : 'maybe', best } as const;
@@ -85,7 +85,7 @@ export function findAnswer<P>(
           viewpoint,
           inSight.filter(({ matchCount }) => matchCount > 0),
         ),
-    doubtDeg: doubtDegAt(pose, named?.distanceM ?? USUAL_DISTANCE_M),
+    doubtDeg: named?.doubtDeg ?? doubtDegAt(pose, USUAL_DISTANCE_M),
     confirmedAt: holds ? before.confirmedAt : pose.at,
   };
 }

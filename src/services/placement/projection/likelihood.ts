@@ -4,8 +4,7 @@ import type { Candidate } from '../../../types/placement';
 import type { Pose } from '../../../types/pose';
 import { RADIANS } from '../../geometry';
 import type { Sighting } from '../layout/sighting';
-import type { Site } from '../layout/sites';
-import { cull } from './culling';
+import { cull, type Ahead } from './culling';
 import type { Viewpoint } from './viewpoint';
 
 const HALF_HOUSE_M = 9;
@@ -17,25 +16,44 @@ const DEVIATIONS = 1.8;
 const STANDING_ALLOWANCE = 1.1;
 /** How much of a house shows past a nearer one that is in line with it. */
 const BEHIND_SHARE = 0.1;
-const WIDEST_DOUBT_DEG = 80;
+/** No part of a house further round than this is in the picture. */
+const WIDEST_DOUBT_DEG = 45;
+/** Houses are weighed this far outside the compass's doubt, for the GPS's and their own. */
+const SEARCH_MARGIN_M = 120;
 
 export interface Weighed<P> extends Candidate<P> {
-  site: Site<P>;
+  house: Ahead<P>;
   weight: number;
+  doubtDeg: number;
 }
 
+/** The angle between the line of sight and the way that a house faces the water. */
+function slantOf({ attitude }: Pose, { site, offDeg }: Ahead<unknown>): number {
+  const bearingDeg = attitude.headingDeg + offDeg;
+  return ((site.frontage?.facingDeg ?? bearingDeg) - bearingDeg) * RADIANS;
+}
+
+/** Seen at a slant, a coordinate that lies well back may be this far aside from its house. */
+const misplacedM = (pose: Pose, house: Ahead<unknown>) =>
+  (house.site.frontage?.depthM ?? 0) * Math.abs(Math.sin(slantOf(pose, house)));
+
 /** How far aside the aim may be at a distance, as a deviation in meters. */
-const deviationM = ({ position, attitude }: Pose, distanceM: number) =>
+const deviationM = (
+  { position, attitude }: Pose,
+  distanceM: number,
+  misplaced: number,
+) =>
   Math.sqrt(
     (distanceM * attitude.deviationDeg * RADIANS) ** 2 +
-      (position.accuracyM / 2) ** 2,
+      (position.accuracyM / 2) ** 2 +
+      misplaced ** 2,
   );
 
 /** How far from the center line a house can be marked, and yet be the one aimed at. */
-export const doubtDegAt = (pose: Pose, distanceM: number) =>
+export const doubtDegAt = (pose: Pose, distanceM: number, misplaced = 0) =>
   Math.min(
     WIDEST_DOUBT_DEG,
-    (HALF_HOUSE_M + DEVIATIONS * deviationM(pose, distanceM)) /
+    (HALF_HOUSE_M + DEVIATIONS * deviationM(pose, distanceM, misplaced)) /
       distanceM /
       RADIANS,
   );
@@ -48,35 +66,23 @@ const chanceBelow = (deviations: number) =>
  * For a house that stands `shiftM` to the right of a candidate. A far house is
  * seldom hit by chance, but people aim at one on purpose, which half makes up for it.
  */
-function weightOf(
-  pose: Pose,
-  distanceM: number,
-  offDeg: number,
-  shiftM: number,
-): number {
+function weightOf(pose: Pose, house: Ahead<unknown>, shiftM: number): number {
+  const { distanceM, offDeg } = house;
   const asideM = distanceM * offDeg * RADIANS + shiftM;
-  const deviation = deviationM(pose, distanceM);
+  const deviation = deviationM(pose, distanceM, misplacedM(pose, house));
   const chanceOfHit =
     chanceBelow((asideM + HALF_HOUSE_M) / deviation) -
     chanceBelow((asideM - HALF_HOUSE_M) / deviation);
-  return chanceOfHit * distanceM ** 0.5;
+  return chanceOfHit * Math.sqrt(distanceM);
 }
 
 /** For the houses next door. Seen along the shore, neighbors crowd together until they overlap. */
-export function weightOfNeighbors(
-  pose: Pose,
-  { site, distanceM, offDeg }: Weighed<unknown>,
-): number {
-  const bearingDeg = pose.attitude.headingDeg + offDeg;
-  const slantDeg = (site.frontage?.facingDeg ?? bearingDeg) - bearingDeg;
+export function weightOfNeighbors(pose: Pose, house: Ahead<unknown>): number {
   const apartM = Math.max(
     2 * HALF_HOUSE_M,
-    LOT_M * Math.abs(Math.cos(slantDeg * RADIANS)),
+    LOT_M * Math.abs(Math.cos(slantOf(pose, house))),
   );
-  return (
-    weightOf(pose, distanceM, offDeg, -apartM) +
-    weightOf(pose, distanceM, offDeg, apartM)
-  );
+  return weightOf(pose, house, -apartM) + weightOf(pose, house, apartM);
 }
 
 /** The houses within the doubt. They come nearest first. */
@@ -90,23 +96,31 @@ export function weighCandidates<P>(
     inSight,
     viewpoint,
     STANDING_ALLOWANCE * doubtDegAt(pose, RANGE_M),
-    2 * (HALF_HOUSE_M + pose.position.accuracyM),
+    SEARCH_MARGIN_M,
   );
   const weighed: Weighed<P>[] = [];
-  for (const { site, distanceM, offDeg } of kept) {
-    const { id, matches } = site;
+  for (const house of kept) {
+    const { site, distanceM, offDeg } = house;
+    const doubtDeg = doubtDegAt(pose, distanceM, misplacedM(pose, house));
     if (
       Math.abs(offDeg) <=
-      doubtDegAt(pose, distanceM) * (id === standingId ? STANDING_ALLOWANCE : 1)
+      doubtDeg * (site.id === standingId ? STANDING_ALLOWANCE : 1)
     ) {
       const isBehind = weighed.some(
         nearer =>
           nearer.distanceM * Math.abs(nearer.offDeg - offDeg) * RADIANS <
           HALF_HOUSE_M,
       );
-      const weight =
-        weightOf(pose, distanceM, offDeg, 0) * (isBehind ? BEHIND_SHARE : 1);
-      weighed.push({ id, matches, distanceM, offDeg, site, weight });
+      const weight = weightOf(pose, house, 0) * (isBehind ? BEHIND_SHARE : 1);
+      weighed.push({
+        id: site.id,
+        matches: site.matches,
+        distanceM,
+        offDeg,
+        house,
+        weight,
+        doubtDeg,
+      });
     }
   }
   return weighed;
