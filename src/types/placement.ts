@@ -79,6 +79,8 @@ export interface Answer<P> {
 
 export interface Scene<P> {
   markers: Marker<P>[];
+  /** Those in view that have lost their pills to the edge or to a neighbor. */
+  squeezedOut: P[];
   /** Each match in range counts in one of these three. */
   counts: { left: number; inView: number; right: number };
   answer: Answer<P>;

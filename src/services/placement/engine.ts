@@ -79,29 +79,25 @@ export class PlacementEngine<P extends Placeable> {
         : null;
 
     const framing = findFraming(stage, attitude, before && this.framing);
-    const { markers, counts, answer, ring, landmarks } =
+    const scene =
       position && attitude && framing.posture === 'level'
         ? project(
             this.layoutFor(position, stage, framing.rowCount, now),
             { at: now, position, attitude },
             framing,
-            (before ?? EMPTY_SCENE).answer,
+            before ?? EMPTY_SCENE,
           )
         : EMPTY_SCENE;
 
     this.framing = framing;
     this.frame = {
-      markers,
-      counts,
-      answer,
-      ring,
-      landmarks,
       // After a leap, a glide would sweep labels across other houses.
       glideMs: before ? REFRESH_MS : 0,
       horizon: framing.horizon,
       posture: framing.posture,
       position,
       attitude,
+      ...scene,
     };
     return this.frame;
   }

@@ -53,6 +53,18 @@ test('the three nearest in mid-view have pills', () => {
   }
 });
 
+test('a pill that barely fits at the edge does not blink on a rocking boat', () => {
+  const spotter = rig([
+    rental('edge', 75, 200),
+    rental('inner', 90, 200),
+  ]).fix();
+  const frames = spotter.run(
+    12_000,
+    t => t % 20 || spotter.face(90 + 0.6 * Math.sin(t / 500)),
+  );
+  expect(changes(frames.map(({ markers }) => markers.length))).toBeLessThan(3);
+});
+
 describe('rows ride the horizon', () => {
   const NOTCHED = { height: 761, controls: { top: 99, bottom: 200 } };
   const SMALL_WITH_BANNER = {
@@ -92,6 +104,17 @@ describe('rows ride the horizon', () => {
     const { markers } = tilted(SMALL_WITH_BANNER, 0);
     expect(markers.map(({ folded }) => folded.length)).toEqual([6]);
     expect(markers[0].top + 40).toBeLessThan(519 / 2 - 32);
+  });
+
+  test('a last row that waves keep taking away does not blink', () => {
+    const spotter = rig(inLine, SMALL_WITH_BANNER).fix();
+    const frames = spotter.run(
+      20_000,
+      t => t % 20 || spotter.face(0, { pitchDeg: 2 * Math.sin(t / 500) - 5 }),
+    );
+    expect(changes(frames.slice(60).map(({ markers }) => markers.length))).toBe(
+      0,
+    );
   });
 
   test('waves reshuffle nothing, yet rows come back soon after a look at the deck', () => {

@@ -10,9 +10,9 @@ const TO_STAY_LEVEL = { drop: 0.35, rollDeg: 45 };
 const TO_BECOME_LEVEL = { drop: 0.28, rollDeg: 35 };
 /**
  * Rows come back once their spare room, squared and summed over refreshes, reaches
- * this. One row takes 8 s, which outlasts a wave. Three take under a second.
+ * this. One more row takes 8 s, which outlasts a wave. Three take under a second.
  */
-const SPARE_TO_GROW = 120;
+const SPARE_TO_GROW = { first: 60, more: 120 };
 
 export interface Framing {
   stage: Stage;
@@ -45,14 +45,13 @@ export function findFraming(
     attitude?.rollDeg ?? 0,
   );
   const fit = rowsThatFit(stage, horizon);
-  const kept =
-    before?.stage === stage ? Math.min(fit, Math.max(1, before.rowCount)) : fit;
+  const kept = before?.stage === stage ? Math.min(fit, before.rowCount) : fit;
   const spare = kept < fit ? (before?.spare ?? 0) + (fit - kept) ** 2 : 0;
   return {
     stage,
     horizon,
     posture: postureOf(horizon, stage, before?.posture ?? 'level'),
-    rowCount: spare < SPARE_TO_GROW ? kept : fit,
+    rowCount: spare < SPARE_TO_GROW[kept > 0 ? 'more' : 'first'] ? kept : fit,
     spare,
   };
 }

@@ -1,6 +1,6 @@
 /** Shows each pill in view whole, and folds every other rental into one. */
 import { MAX_MARKERS } from '../../../constants/spotter';
-import type { Marker, Stage } from '../../../types/placement';
+import type { Marker, Scene, Stage } from '../../../types/placement';
 import { clamp } from '../../geometry';
 import { fitsBeneath, REORDER_RATIO } from '../layout/sighting';
 import type { Rows } from '../layout/stacking';
@@ -12,11 +12,17 @@ import { horizonScale, PILL_GAP } from './stage';
 /** A pill more than this many widths away would not be taken for a site's own. */
 const ALONE_WIDTHS = 1.5;
 
-/** Where a pill can stand over its foot, on screen and clear of those `placed`. */
+/** A pill that was squeezed out comes back only with this much room to spare, so that waves do not blink it. */
+const SPARE_TO_RETURN = 32;
+
+type Placed<P> = Pick<Scene<P>, 'markers' | 'squeezedOut'>;
+
+/** Where a pill can stand over its foot, on screen and `gap` clear of those `placed`. */
 function findLeft(
   pill: Marker<unknown>,
   placed: readonly Marker<unknown>[],
   stage: Stage,
+  gap: number,
 ): number | null {
   const { width } = stage.pill;
   const { x } = pill.foot;
@@ -31,9 +37,9 @@ function findLeft(
       continue;
     }
     if (other.foot.x > x) {
-      most = Math.min(most, other.left - width - PILL_GAP);
+      most = Math.min(most, other.left - width - gap);
     } else {
-      least = Math.max(least, other.left + width + PILL_GAP);
+      least = Math.max(least, other.left + width + gap);
     }
   }
   return least <= most ? clamp(pill.left, least, most) : null;
@@ -63,12 +69,14 @@ function hostFor<P>(
 
 class MarkerList<P> {
   readonly markers: Marker<P>[] = [];
+  readonly squeezedOut: P[] = [];
   private readonly footAt;
   private readonly topOf;
 
   constructor(
     private readonly stage: Stage,
     private readonly framing: Framing,
+    private readonly before: Placed<P>,
   ) {
     this.footAt = horizonScale(stage, framing.horizon);
     this.topOf = rowScale(stage, framing.horizon, framing.rowCount);
@@ -91,19 +99,36 @@ class MarkerList<P> {
       top: this.topOf(row),
       folded: site.matches.slice(1),
     };
-    const left = findLeft(marker, this.markers, this.stage);
-    if (left !== null) {
+    const left = findLeft(marker, this.markers, this.stage, PILL_GAP);
+    if (left !== null && this.mayReturn(marker, left)) {
       marker.left = left;
       this.markers.push(marker);
+      return true;
     }
-    return left !== null;
+    const { markers, squeezedOut } = this.before;
+    if (
+      squeezedOut.includes(property) ||
+      markers.some(old => old.property === property)
+    ) {
+      this.squeezedOut.push(property);
+    }
+    return false;
+  }
+
+  private mayReturn(marker: Marker<P>, left: number): boolean {
+    return (
+      Math.abs(left - marker.left) <= 2 * PILL_GAP ||
+      !this.before.squeezedOut.includes(marker.property) ||
+      findLeft(marker, this.markers, this.stage, SPARE_TO_RETURN) !== null
+    );
   }
 
   fold(each: Ahead<P>, hasRow: boolean): void {
     const { x } = this.footAt(each.offDeg);
     const host = hostFor(this.markers, x, each.inSight, this.stage);
     const isAlone =
-      host?.inSight !== each.inSight ||
+      !host ||
+      (each.inSight && !host.inSight) ||
       Math.abs(host.foot.x - x) > this.stage.pill.width * ALONE_WIDTHS;
     // Pills beyond the edge can crowd out a lone one, which then borrows the top row.
     if (hasRow || !isAlone || !this.place(each, this.framing.rowCount - 1)) {
@@ -119,9 +144,10 @@ export function placeMarkers<P>(
   inView: readonly Ahead<P>[],
   rows: Rows,
   framing: Framing,
-): Marker<P>[] {
+  before: Placed<P>,
+): Placed<P> {
   const { stage } = framing;
-  const list = new MarkerList<P>(stage, framing);
+  const list = new MarkerList<P>(stage, framing, before);
   const innerDeg = (stage.hfovDeg / 2) * (1 - stage.pill.width / stage.width);
   for (const inSight of [true, false]) {
     // A pill at an edge goes second, so that it slides into free room and pushes no other aside.
@@ -139,5 +165,5 @@ export function placeMarkers<P>(
       )
       .forEach(each => list.fold(each, rows.has(each.site)));
   }
-  return list.markers;
+  return list;
 }

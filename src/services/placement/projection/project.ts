@@ -1,5 +1,5 @@
 /** The third stage: a layout, seen from a pose, on a screen. */
-import type { Answer, Scene } from '../../../types/placement';
+import type { Scene } from '../../../types/placement';
 import type { Pose } from '../../../types/pose';
 import type { Layout } from '../layout/layOut';
 import { findAnswer, UNKNOWN } from './answer';
@@ -11,28 +11,36 @@ import { measureFrom, shortestTurn, viewpointOf } from './viewpoint';
 
 export const EMPTY_SCENE: Scene<never> = {
   markers: [],
+  squeezedOut: [],
   counts: { left: 0, inView: 0, right: 0 },
   answer: UNKNOWN,
   ring: null,
   landmarks: { feet: [], turnDeg: null },
 };
 
-/** The answer `before` stands until another is clearly better. */
+/** Close calls go the way that they went in the scene `before`. */
 export function project<P>(
   layout: Layout<P>,
   pose: Pose,
   framing: Framing,
-  before: Answer<P>,
+  before: Scene<P>,
 ): Scene<P> {
   const { sightings, landmarks } = layout;
   const { stage } = framing;
   const viewpoint = viewpointOf(pose, layout.origin);
   const footAt = horizonScale(stage, framing.horizon);
   const { kept, counts } = cull(sightings, viewpoint, stage.hfovDeg / 2);
-  const answer = findAnswer(layout.inSight, viewpoint, pose, before);
+  const { markers, squeezedOut } = placeMarkers(
+    kept,
+    layout.rows,
+    framing,
+    before,
+  );
+  const answer = findAnswer(layout.inSight, viewpoint, pose, before.answer);
   const [named] = answer.candidates;
   return {
-    markers: placeMarkers(kept, layout.rows, framing),
+    markers,
+    squeezedOut,
     counts,
     answer,
     ring: named ? { id: named.id, ...footAt(named.offDeg) } : null,
