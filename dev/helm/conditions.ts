@@ -1,6 +1,6 @@
 /** What the helm sets. It is kept in the browser, so a reload relaunches only the app. */
+import { createSignal } from '../../src/services/signal';
 import type { PermissionAnswer } from '../../src/types/devices';
-import { fakeSignal } from '../../test/fakes/signal';
 import type { Sailing } from '../sim/boat';
 
 export interface Conditions extends Sailing {
@@ -33,7 +33,7 @@ const FAIR_DAY: Conditions = {
   prompted: false,
 };
 
-export const conditions = fakeSignal<Conditions>({
+export const conditions = createSignal<Conditions>({
   ...FAIR_DAY,
   ...JSON.parse(localStorage.getItem('helm') ?? '{}'),
 });

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useSignal from '../../src/hooks/common/useSignal';
+import { createSignal } from '../../src/services/signal';
 import type { CameraProps } from '../../src/types/devices';
 import type { CameraOptics } from '../../src/types/sensors';
-import { fakeSignal } from './signal';
 
 export const FAKE_OPTICS: CameraOptics = {
   lensAngleDeg: 69,
@@ -12,7 +12,7 @@ export const FAKE_OPTICS: CameraOptics = {
 
 /** Shows `picture` in place of a camera feed, until it is broken. */
 export function fakeCamera(picture?: ReactNode) {
-  const broken = fakeSignal(false);
+  const broken = createSignal(false);
   let running = 0;
 
   function Camera({ onPicture, onFailure }: CameraProps) {

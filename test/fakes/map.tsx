@@ -1,15 +1,15 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import useSignal from '../../src/hooks/common/useSignal';
+import { createSignal } from '../../src/services/signal';
 import type { Signal } from '../../src/types/devices';
 import type { MapViewProps } from '../../src/types/map';
 import type { MapStyle } from '../../src/types/settings';
-import { fakeSignal } from './signal';
 
 /** Lists its pins. Like Mapbox, it caches imagery, and reports one failure more than once. */
 export function fakeMap(online: Signal<boolean>) {
-  const server = fakeSignal<'working' | 'refusing' | 'slow'>('working');
-  const cache = fakeSignal<MapStyle[]>([]);
+  const server = createSignal<'working' | 'refusing' | 'slow'>('working');
+  const cache = createSignal<MapStyle[]>([]);
   const requests: string[] = [];
 
   /** What lies under the pins. */

@@ -1,13 +1,13 @@
 /** A whole fake phone: the devices for `<App>`, and the controls behind them. */
 import type { ReactNode } from 'react';
 import { CATALOG_FILE } from '../../src/constants/catalog';
+import { createSignal } from '../../src/services/signal';
 import type { Devices } from '../../src/types/devices';
 import { fakeCamera } from './camera';
 import { fakeCompass } from './compass';
 import { fakeLocation } from './location';
 import { fakeMap } from './map';
 import { fakePermissions } from './permissions';
-import { fakeSignal } from './signal';
 import { fakeStorage } from './storage';
 import {
   fakeBackButton,
@@ -21,13 +21,13 @@ export function fakePhone(catalogText: string, cameraPicture?: ReactNode) {
   const permissions = fakePermissions();
   const camera = fakeCamera(cameraPicture);
   const compass = fakeCompass();
-  const online = fakeSignal(true);
+  const online = createSignal(true);
   const map = fakeMap(online);
   const parts = {
     permissions,
     location: fakeLocation(() => permissions.current.location === 'granted'),
     online,
-    foreground: fakeSignal(true),
+    foreground: createSignal(true),
     links: fakeLinks(),
     files: fakeFiles({ [CATALOG_FILE]: catalogText }),
     storage: fakeStorage(),
