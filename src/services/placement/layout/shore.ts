@@ -36,7 +36,10 @@ function cutUp(ring: readonly EastNorth[]): Stretch[] {
     if (index % EDGES_IN_STRETCH === 0) {
       const points = ring.slice(index + 1, index + 1 + EDGES_IN_STRETCH);
       const center = between(start, points.at(-1) ?? start, 0.5);
-      const radiusM = Math.max(0, ...points.map(point => gap(center, point)));
+      const radiusM = points.reduce(
+        (most, point) => Math.max(most, gap(center, point)),
+        0,
+      );
       // A ring's last point repeats its first.
       const previous = ring.at((index || -1) - 1) ?? start;
       stretches.push({ previous, start, points, center, radiusM });
@@ -63,11 +66,18 @@ export function stretchesNear(
   { east, north }: EastNorth,
   withinM: number,
 ): Stretch[] {
-  return stretches.filter(
-    ({ center, radiusM }) =>
-      (center.east - east) ** 2 + (center.north - north) ** 2 <=
-      (radiusM + withinM) ** 2,
-  );
+  const near: Stretch[] = [];
+  for (const stretch of stretches) {
+    const reachM = stretch.radiusM + withinM;
+    const offNorth = stretch.center.north - north;
+    if (offNorth <= reachM && -offNorth <= reachM) {
+      const offEast = stretch.center.east - east;
+      if (offEast * offEast + offNorth * offNorth <= reachM * reachM) {
+        near.push(stretch);
+      }
+    }
+  }
+  return near;
 }
 
 /** The closest point on the water's edge, if there is one within `withinM`. */

@@ -32,9 +32,10 @@ export function frontageOf(
   lakefront: boolean,
 ): Frontage {
   const house = toPlane(shore.origin, place);
-  const edge =
-    nearestEdge(shore, house, MOST_LAND_M.toStay) ??
-    (lakefront ? nearestEdge(shore, house, SETBACK_M.most) : null);
+  const edge = lakefront
+    ? (nearestEdge(shore, house, SETBACK_M.usual) ??
+      nearestEdge(shore, house, SETBACK_M.most))
+    : nearestEdge(shore, house, MOST_LAND_M.toStay);
   const { east, north } =
     edge && lakefront
       ? between(edge, house, Math.min(1, SETBACK_M.usual / gap(edge, house)))

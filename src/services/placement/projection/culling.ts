@@ -21,30 +21,38 @@ export function cull<P>(
   halfDeg: number,
   marginM = 0,
 ) {
+  const { east: fromEast, north: fromNorth } = viewpoint;
   const { east: facingEast, north: facingNorth } = viewpoint.facing;
   const edgeSlope = Math.tan(halfDeg * RADIANS);
   const rangeSquared = RANGE_M ** 2;
-  const kept: Ahead<P>[] = [];
-  const counts = { left: 0, inView: 0, right: 0 };
+  const ahead: Sighting<P>[] = [];
+  let [inRange, inView, left] = [0, 0, 0];
   for (const sighting of sightings) {
-    const east = sighting.east - viewpoint.east;
-    const north = sighting.north - viewpoint.north;
+    const east = sighting.east - fromEast;
+    const north = sighting.north - fromNorth;
     if (east * east + north * north > rangeSquared) {
       continue;
     }
-    const { site, inSight } = sighting;
     const edge =
       (east * facingEast + north * facingNorth) * edgeSlope + marginM;
     const aside = east * facingNorth - north * facingEast;
-    if (aside <= edge && -aside <= edge) {
-      const { distanceM, offDeg } = measureFrom(viewpoint, sighting);
-      kept.push({ site, inSight, distanceM, offDeg });
-      counts.inView += sighting.matchCount;
-    } else if (aside < 0) {
-      counts.left += sighting.matchCount;
+    inRange += sighting.matchCount;
+    if (Math.abs(aside) <= edge) {
+      ahead.push(sighting);
+      inView += sighting.matchCount;
     } else {
-      counts.right += sighting.matchCount;
+      // Sides come in no order, so a branch on them would be slow.
+      left += sighting.matchCount * Number(aside < 0);
     }
   }
-  return { kept, counts };
+  const kept = ahead.map((sighting): Ahead<P> => {
+    const { distanceM, offDeg } = measureFrom(viewpoint, sighting);
+    return {
+      site: sighting.site,
+      inSight: sighting.inSight,
+      distanceM,
+      offDeg,
+    };
+  });
+  return { kept, counts: { left, inView, right: inRange - inView - left } };
 }
