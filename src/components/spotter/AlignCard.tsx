@@ -27,7 +27,7 @@ function instructions({ anyLandmark, turn }: AlignReadout) {
       }
     : {
         title: 'Drag a yellow mark onto its point of land',
-        hint: 'There a near shore ends against a farther one.',
+        hint: 'It is where a near shore ends against a far one.',
       };
 }
 

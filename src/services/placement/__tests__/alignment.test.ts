@@ -72,8 +72,8 @@ describe('landmarks', () => {
   });
 
   test('from a lawn, a point is marked where it is seen from there', () => {
-    const { turnDeg } = landmarksOf(POINT_OF_LAND, 0, offset(-980, -880));
-    expectWithin(turnDeg, 45, 0.1);
+    const { turnDeg } = landmarksOf(POINT_OF_LAND, 0, offset(-980, -280));
+    expectWithin(turnDeg, 66, 0.1);
   });
 
   test('an island has two, unless it lies behind another or close against the far shore', () => {

@@ -18,7 +18,7 @@ export interface Landmark extends EastNorth {
 }
 
 /** Nearer, the GPS's own error would spoil the Align. Farther, the point is lost in the hills. */
-const DISTANCE_M = { least: 100, most: 2000 };
+const DISTANCE_M = { least: 100, most: 1200 };
 /** The shore behind must be this many times as far for the point to stand out. */
 const CONTRAST = 1.3;
 /** Just clear of the point's tip. */
