@@ -1,3 +1,7 @@
+/**
+ * Distance to the shore, for outlines of any size. It shares no code with the
+ * app's sight lines, so the simulator can judge them by it.
+ */
 import RBush from 'rbush';
 import {
   between,

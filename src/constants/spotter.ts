@@ -1,4 +1,4 @@
-/** The Spotter's rules. docs/placement.md gives the reason for each. */
+/** The Spotter's rules. */
 
 export const RANGE_M = 3000;
 export const MAX_MARKERS = 25;

@@ -1,4 +1,4 @@
-/** The look in one place. LOOK.md gives the reasons. */
+/** The look in one place. docs/look.md gives the reasons. */
 import type { TextStyle } from 'react-native';
 
 export const palette = {
