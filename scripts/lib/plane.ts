@@ -3,8 +3,9 @@ import {
   along,
   between,
   compassDeg,
+  directionOf,
   gap,
-  RADIANS,
+  plus,
   type EastNorth,
 } from '../../src/services/geometry';
 
@@ -36,4 +37,4 @@ export function pointsAlong(
 }
 
 export const bearingOf = (from: EastNorth, to: EastNorth) =>
-  compassDeg(Math.atan2(to.east - from.east, to.north - from.north) / RADIANS);
+  compassDeg(directionOf(plus(to, from, -1)));

@@ -1,12 +1,12 @@
 /** Shows each pill in view whole, and folds every other rental into one. */
 import { MAX_MARKERS } from '../../../constants/spotter';
 import type { Marker, Scene, Stage } from '../../../types/placement';
-import { clamp } from '../../geometry';
-import { fitsBeneath, REORDER_RATIO } from '../layout/sighting';
 import type { Rows } from '../layout/stacking';
 import type { Ahead } from './culling';
+import { hostFor } from './folding';
 import type { Framing } from './framing';
 import { rowScale } from './rows';
+import { findLeft } from './sliding';
 import { horizonScale, PILL_GAP } from './stage';
 
 /** A pill more than this many widths away would not be taken for a site's own. */
@@ -16,56 +16,6 @@ const ALONE_WIDTHS = 1.5;
 const SPARE_TO_RETURN = 32;
 
 type Placed<P> = Pick<Scene<P>, 'markers' | 'squeezedOut'>;
-
-/** Where a pill can stand over its foot, on screen and `gap` clear of those `placed`. */
-function findLeft(
-  pill: Marker<unknown>,
-  placed: readonly Marker<unknown>[],
-  stage: Stage,
-  gap: number,
-): number | null {
-  const { width } = stage.pill;
-  const { x } = pill.foot;
-  let least = Math.max(0, x - width);
-  let most = Math.min(stage.width - width, x);
-  for (const other of placed) {
-    const mayStack =
-      pill.row < other.row
-        ? fitsBeneath(pill, other, REORDER_RATIO)
-        : pill.row > other.row && fitsBeneath(other, pill, REORDER_RATIO);
-    if (mayStack) {
-      continue;
-    }
-    if (other.foot.x > x) {
-      most = Math.min(most, other.left - width - gap);
-    } else {
-      least = Math.max(least, other.left + width + gap);
-    }
-  }
-  return least <= most ? clamp(pill.left, least, most) : null;
-}
-
-/** The highest pill over `x` or, with none over it, the closest. One of its own kind comes first. */
-function hostFor<P>(
-  markers: readonly Marker<P>[],
-  x: number,
-  inSight: boolean,
-  stage: Stage,
-) {
-  let host: Marker<P> | undefined;
-  let best = Infinity;
-  for (const marker of markers) {
-    const apart = Math.abs(marker.foot.x - x);
-    const rank =
-      (apart < stage.pill.width / 2 ? -marker.row : apart) +
-      (marker.inSight === inSight ? 0 : 2 * stage.width);
-    if (rank < best) {
-      best = rank;
-      host = marker;
-    }
-  }
-  return host;
-}
 
 class MarkerList<P> {
   readonly markers: Marker<P>[] = [];
@@ -151,19 +101,25 @@ export function placeMarkers<P>(
   const innerDeg = (stage.hfovDeg / 2) * (1 - stage.pill.width / stage.width);
   for (const inSight of [true, false]) {
     // A pill at an edge goes second, so that it slides into free room and pushes no other aside.
-    inView
-      .filter(
-        each =>
-          each.inSight === inSight &&
-          (Math.abs(each.offDeg) > innerDeg ||
-            !list.place(each, rows.get(each.site))),
-      )
-      .filter(
-        each =>
-          Math.abs(each.offDeg) <= innerDeg ||
-          !list.place(each, rows.get(each.site)),
-      )
-      .forEach(each => list.fold(each, rows.has(each.site)));
+    const atEdge: Ahead<P>[] = [];
+    const crowdedOut: Ahead<P>[] = [];
+    for (const each of inView) {
+      if (each.inSight !== inSight) {
+        continue;
+      }
+      const row = rows.get(each.site);
+      if (row !== undefined && Math.abs(each.offDeg) > innerDeg) {
+        atEdge.push(each);
+      } else if (!list.place(each, row)) {
+        crowdedOut.push(each);
+      }
+    }
+    for (const each of atEdge) {
+      if (!list.place(each, rows.get(each.site))) {
+        crowdedOut.push(each);
+      }
+    }
+    crowdedOut.forEach(each => list.fold(each, rows.has(each.site)));
   }
   return list;
 }
