@@ -108,6 +108,15 @@ describe.each([
   });
 });
 
+test('wild fixes that come far apart do not add up to a run', () => {
+  const frames = follow(sail(10), fix =>
+    fix.takenAt % 8000 === 7000
+      ? { ...placeAt(0, 300, fix), accuracyM: 3 }
+      : {},
+  );
+  expect(Math.max(...frames.map(({ missM }) => missM))).toBeLessThan(1);
+});
+
 test('Two clocks: one old cached fix is still ignored', () => {
   const frames = follow(sail(10), fix =>
     fix.takenAt === 15_000

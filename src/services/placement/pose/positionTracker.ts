@@ -93,11 +93,10 @@ export class PositionTracker {
 
   private overrule(outlier: Fix): Track | null {
     const { rival } = this;
+    const gapMs = outlier.takenAt - (rival?.fix.takenAt ?? -Infinity);
+    const continues = rival && gapMs > 0 && gapMs <= COAST_MS;
     this.rival =
-      (rival &&
-        outlier.takenAt > rival.fix.takenAt &&
-        extendTrack(rival, outlier)) ||
-      startTrack(outlier);
+      (continues && extendTrack(rival, outlier)) || startTrack(outlier);
     return this.rival.fixCount >= FIXES_TO_OVERRULE ? this.rival : null;
   }
 }
