@@ -4,7 +4,7 @@ import { runCommand } from './lib/command';
 import { asTyped, inProject } from './lib/paths';
 import { seededRandom } from './lib/random';
 import { inventListings } from './sample/listings';
-import { readShoreline } from './sample/shoreline';
+import { readWaterfront } from './sample/waterfront';
 
 const COUNT = 1000;
 const SEED = 1925;
@@ -17,7 +17,7 @@ runCommand(() => {
   }
   const listings = inventListings(
     COUNT,
-    readShoreline(asTyped(shoreline)),
+    readWaterfront(asTyped(shoreline)),
     seededRandom(SEED),
   );
   // No invented value holds a comma or a quote.

@@ -6,12 +6,12 @@ import { buildCatalog } from '../importer/buildCatalog';
 import { inProject } from '../lib/paths';
 import { seededRandom } from '../lib/random';
 import { inventListings } from '../sample/listings';
-import { readShoreline } from '../sample/shoreline';
+import { readWaterfront } from '../sample/waterfront';
 import { toPolygon } from '../shoreline/polygons';
 import { shoreDistanceOf } from '../shoreline/shoreDistance';
 
 test('around a round lake, invented houses stand on land and at their setback, the same every time', () => {
-  const shore = readShoreline(
+  const shore = readWaterfront(
     saved(
       'pond.geojson',
       JSON.stringify({ type: 'Polygon', coordinates: [ringAround(1000)] }),

@@ -14,8 +14,7 @@ export function stepFrom(
   bearingDeg: number,
   meters: number,
 ): EastNorth {
-  const step = along(bearingDeg, meters);
-  return { east: from.east + step.east, north: from.north + step.north };
+  return plus(from, along(bearingDeg, meters), 1);
 }
 
 /** A point every `spacingM` along a line. */

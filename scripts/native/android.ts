@@ -1,7 +1,7 @@
 /** Whether the Android project has everything that it names, and the settings that its libraries need. */
 import { existsSync } from 'node:fs';
 import { inProject } from '../lib/paths';
-import { pathsUnder, readText, readXml } from './files';
+import { pathsUnder, readProjectFile, readXml } from './files';
 
 const MAIN = 'android/app/src/main';
 
@@ -22,7 +22,7 @@ export function androidProblems(): string[] {
       path =>
         path.startsWith(`${MAIN}/res/${type}`) && path.includes(`/${name}.`),
     );
-  const gathered = readText('android/app/build.gradle').matchAll(
+  const gathered = readProjectFile('android/app/build.gradle').matchAll(
     /from\("(.+?)"\) \{ include "([^*"]*)/g,
   );
 
@@ -37,7 +37,7 @@ export function androidProblems(): string[] {
       ([, ...parts]) => !existsSync(inProject('android/app', ...parts)),
     ),
   ];
-  const settings = readText('android/gradle.properties').split(/\r?\n/);
+  const settings = readProjectFile('android/gradle.properties').split(/\r?\n/);
   return [
     ...missing.map(
       ([named]) => `The Android project names ${named}, which does not exist.`,

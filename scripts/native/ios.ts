@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { CATALOG_FILE } from '../../src/constants/catalog';
 import { typeScale } from '../../src/theme';
 import { inProject } from '../lib/paths';
-import { pathsUnder, readText, readXml } from './files';
+import { pathsUnder, readProjectFile, readXml } from './files';
 
 const APP = 'ios/Lakeside';
 /** Its own pod puts it in the bundle. */
@@ -25,7 +25,7 @@ const xcodeObject = z
 
 function bundledResources(): string[] {
   const project = parseXcodeProject(
-    readText(`${APP}.xcodeproj/project.pbxproj`),
+    readProjectFile(`${APP}.xcodeproj/project.pbxproj`),
   );
   const objects = z.record(z.string(), xcodeObject).parse(project.objects);
   return Object.values(objects)
@@ -48,7 +48,7 @@ function pictures(): string[] {
   return [
     ...sets.flatMap(set =>
       contents
-        .parse(JSON.parse(readText(set)))
+        .parse(JSON.parse(readProjectFile(set)))
         .images.map(({ filename }) => join(dirname(set), filename)),
     ),
     ...[...onLaunch].map(

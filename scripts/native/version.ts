@@ -1,6 +1,6 @@
 /** Whether both phone projects carry the version that About shows. */
 import { version } from '../../package.json';
-import { readText } from './files';
+import { readProjectFile } from './files';
 
 const DECLARATIONS = {
   'android/app/build.gradle': /versionName "(.+)"/g,
@@ -9,7 +9,7 @@ const DECLARATIONS = {
 
 export function versionProblems(): string[] {
   return Object.entries(DECLARATIONS).flatMap(([path, pattern]) => {
-    const found = [...readText(path).matchAll(pattern)];
+    const found = [...readProjectFile(path).matchAll(pattern)];
     return found.length > 0 && found.every(([, each]) => each === version)
       ? []
       : `${path} does not give the version in package.json, ${version}.`;

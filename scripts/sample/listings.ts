@@ -2,7 +2,7 @@
 import type { Property } from '../../src/types/catalog';
 import type { Random } from '../lib/random';
 import { lotFinder } from './lots';
-import type { Shoreline } from './shoreline';
+import type { Waterfront } from './waterfront';
 
 type Listing = Record<keyof Property, string | number | boolean>;
 
@@ -39,7 +39,7 @@ const CONDO_SHARE = 0.015;
 
 export function inventListings(
   count: number,
-  shore: Shoreline,
+  shore: Waterfront,
   random: Random,
 ): Listing[] {
   const findLot = lotFinder(shore, random);

@@ -9,7 +9,7 @@ import {
 import type { LatLon } from '../../src/types/geo';
 import { stepFrom } from '../lib/plane';
 import type { Random } from '../lib/random';
-import type { Shoreline } from './shoreline';
+import type { Waterfront } from './waterfront';
 
 const SETBACK_M = { lakefront: [18, 34], inland: [70, 490] } as const;
 const LOT_WIDTH_M = 42;
@@ -18,7 +18,7 @@ const BUSY_WITHIN_M = 1500;
 const QUIET_SHARE = 0.15;
 const MOST_TRIES = 10_000;
 
-export function lotFinder(shore: Shoreline, random: Random) {
+export function lotFinder(shore: Waterfront, random: Random) {
   const preview = toPlane(LAKE_CENTER, PREVIEW_POINT);
   const taken: EastNorth[] = [];
 

@@ -7,7 +7,7 @@ import { shoreDistanceOf } from '../shoreline/shoreDistance';
 
 const POINT_SPACING_M = 8;
 
-export function readShoreline(file: string) {
+export function readWaterfront(file: string) {
   const water = readGeoJson(file).map(({ rings }) => toPolygon(rings));
   const shoreDistance = shoreDistanceOf(water);
   const [first, ...rest] = water
@@ -29,4 +29,4 @@ export function readShoreline(file: string) {
   };
 }
 
-export type Shoreline = ReturnType<typeof readShoreline>;
+export type Waterfront = ReturnType<typeof readWaterfront>;
