@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Position } from '../../types/pose';
 import useDevices from './useDevices';
 import useGps from './useGps';
@@ -9,14 +9,20 @@ const RECHECK_MS = 2000;
 /** Where the phone is, or null while the GPS is off or has nothing recent. */
 export default function useCurrentPlace(wanted: boolean): Position | null {
   const { clock } = useDevices();
-  const [checks, recheck] = useReducer((count: number) => count + 1, 0);
-  const { gps, running } = useGps(wanted, recheck);
   const [position, setPosition] = useState<Position | null>(null);
+  const { gps, running } = useGps(wanted, (): void =>
+    setPosition(gps.currentPosition()),
+  );
 
+  useEffect(
+    () => setPosition(running ? gps.currentPosition() : null),
+    [running, gps],
+  );
   useEffect(() => {
-    setPosition(running ? gps.currentPosition() : null);
-    return running ? clock.after(RECHECK_MS, recheck) : undefined;
-  }, [running, checks, gps, clock]);
+    if (position) {
+      return clock.after(RECHECK_MS, () => setPosition(gps.currentPosition()));
+    }
+  }, [position, gps, clock]);
 
   return running ? position : null;
 }

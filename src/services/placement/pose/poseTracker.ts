@@ -18,12 +18,14 @@ const SENSOR_DELAY_MS = 10;
 /** A reading that claims to be older was stamped by some other clock. */
 const OLDEST_READING_MS = 2000;
 const LARGEST_CORRECTION_DEG = 45;
+/** An unknown accuracy counts as this. */
+const WORST_ACCURACY_DEG = 45;
 /** What iOS reports in place of a heading. */
 const NO_HEADING = -1;
 
 /** Phones that claim 10° are off by about 4°. */
 const deviationOf = (accuracyDeg: number) =>
-  0.4 * Math.min(accuracyDeg, LARGEST_CORRECTION_DEG);
+  0.4 * Math.min(accuracyDeg, WORST_ACCURACY_DEG);
 
 export class PoseTracker {
   private angles: AttitudeTracker | null = null;
